@@ -32,13 +32,21 @@ function buildUnderlayConfig(result: MtuResult, underlayMtu: number): MtuConfig 
   if (result.profileId === 'VXLAN') {
     return {
       title: 'Underlay · NX-OS',
-      lines: [`! Needs at least ${underlayMtu}`, 'interface <UNDERLAY_LINK>', ` mtu ${MAX_LINK_MTU}`],
+      lines: [
+        `! Needs at least ${underlayMtu}`,
+        'interface <UNDERLAY_LINK>',
+        ` mtu ${MAX_LINK_MTU}`,
+      ],
       note: 'Raise both ends of every underlay link. Bridged traffic meets no clamp, and VTEPs do not fragment. On Catalyst, use `system mtu`.',
     };
   }
   return {
     title: 'Core links · IOS XE',
-    lines: [`! Only where the MTU is below ${underlayMtu}`, 'interface <CORE_LINK>', ` mtu ${underlayMtu}`],
+    lines: [
+      `! Only where the MTU is below ${underlayMtu}`,
+      'interface <CORE_LINK>',
+      ` mtu ${underlayMtu}`,
+    ],
     note: 'Raise both ends of every core link. `mpls mtu` follows the interface MTU unless it was set.',
   };
 }
@@ -51,9 +59,15 @@ export function buildMtuConfigs(result: MtuResult): MtuConfig[] {
   }
   if (profileId === 'PPPOE') {
     const lines = buildInterfaceLines('DIALER', effectiveMtu, mss);
-    return [{ title: 'Configuration', lines, note: 'Set it on the dialer, not the Ethernet port.' }];
+    return [
+      { title: 'Configuration', lines, note: 'Set it on the dialer, not the Ethernet port.' },
+    ];
   }
-  const lines = buildInterfaceLines('TUNNEL', customary?.mtu ?? effectiveMtu, customary?.mss ?? mss);
+  const lines = buildInterfaceLines(
+    'TUNNEL',
+    customary?.mtu ?? effectiveMtu,
+    customary?.mss ?? mss
+  );
   if (profileId === 'IPSEC') {
     return [
       { title: 'Route-based tunnel', lines, note: 'Set both ends to the same MTU.' },

@@ -58,7 +58,10 @@ function getEspHeaders({ transformId, hasNatTraversal }: TunnelOptions): TunnelH
 }
 
 /** Returns what the profile adds to each packet, outermost first. */
-export function getTunnelHeaders(profileId: TunnelProfileId, options: TunnelOptions): TunnelHeader[] {
+export function getTunnelHeaders(
+  profileId: TunnelProfileId,
+  options: TunnelOptions
+): TunnelHeader[] {
   switch (profileId) {
     case 'GRE':
       return [OUTER_IPV4, getGreHeader(options)];

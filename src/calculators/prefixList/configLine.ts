@@ -57,9 +57,12 @@ function readPermitEntry(argumentText: string, notation: MaskNotation): LineRead
   }
   const match = isAddressToken(tokens, 0) ? readOperand(tokens, 0, notation) : null;
   const hasDestination =
-    match?.isValid && (findAddressIndex(tokens, match.value.nextIndex) >= 0 || tokens.includes('any'));
+    match?.isValid &&
+    (findAddressIndex(tokens, match.value.nextIndex) >= 0 || tokens.includes('any'));
   if (!match || hasDestination) {
-    return createFailure('An extended ACL entry has a source and a destination. List the one you need');
+    return createFailure(
+      'An extended ACL entry has a source and a destination. List the one you need'
+    );
   }
   return readFirstOperand(tokens, notation, operand => createReading(createHostOperand(operand)));
 }
@@ -70,7 +73,8 @@ function readNetworkStatement(argumentText: string): LineReading {
     return readFirstOperand(tokens, 'mask', requireLength);
   }
   // OSPF and EIGRP take a wildcard here; DHCP pools and ASA take a mask.
-  const isMask = /^(?:25[245]|24[08]|224|192|128)\./.test(tokens[1] ?? '') && tokens[0] !== '0.0.0.0';
+  const isMask =
+    /^(?:25[245]|24[08]|224|192|128)\./.test(tokens[1] ?? '') && tokens[0] !== '0.0.0.0';
   const hasTrailingNumber = /^\d+$/.test(tokens[1] ?? '');
   const readLoneAddress = hasTrailingNumber ? requireLength : readClassfulNetwork;
   return readFirstOperand(tokens, isMask ? 'mask' : 'wildcard', readLoneAddress);

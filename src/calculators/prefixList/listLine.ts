@@ -90,7 +90,8 @@ export function readListTokens(tokens: readonly string[], notation: MaskNotation
         return createFailure('Write a range as first address - last address, with no lengths');
       }
       hasLabel ||= !CONNECTIVE_WORD_PATTERN.test(token);
-      index += isBeforeAddress && tokens[index + 2] !== '/' && NEXT_HOP_WORD_PATTERN.test(token) ? 2 : 1;
+      index +=
+        isBeforeAddress && tokens[index + 2] !== '/' && NEXT_HOP_WORD_PATTERN.test(token) ? 2 : 1;
     } else if (tokens[index + 1] !== '/' && isRepeatedMask(token, previous)) {
       index++;
     } else {

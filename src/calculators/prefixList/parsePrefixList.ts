@@ -117,5 +117,11 @@ export function parsePrefixList(inputText: string): ParseResult<PrefixList> {
     }
   }
   const isRouteTable = tableKind !== null;
-  return createSuccess({ family: family ?? ipv4, isRouteTable, entries, invalidLines, skippedLines });
+  return createSuccess({
+    family: family ?? ipv4,
+    isRouteTable,
+    entries,
+    invalidLines,
+    skippedLines,
+  });
 }

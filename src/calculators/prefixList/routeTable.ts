@@ -18,8 +18,14 @@ import { findAddressIndex, isAddressToken, splitTokens } from './tokens';
 export type TableKind = 'router' | 'bgp' | 'iproute' | 'netstat';
 
 const TABLE_PATTERNS: readonly (readonly [TableKind, RegExp])[] = [
-  ['bgp', /Network[ \t]+Next ?Hop[ \t]+Metric|^[ \t]*[VIN]?[*rsdh] ?[>a-z ].*\d[ \t]+[ie?][ \t]*$/m],
-  ['router', /\[\d+\/\d+\](?:,| via|[ \t]*$)|\[[A-Za-z][\w-]*\/\d|is (?:directly connected|(?:variably )?subnetted)|ubest\/mbest/m],
+  [
+    'bgp',
+    /Network[ \t]+Next ?Hop[ \t]+Metric|^[ \t]*[VIN]?[*rsdh] ?[>a-z ].*\d[ \t]+[ie?][ \t]*$/m,
+  ],
+  [
+    'router',
+    /\[\d+\/\d+\](?:,| via|[ \t]*$)|\[[A-Za-z][\w-]*\/\d|is (?:directly connected|(?:variably )?subnetted)|ubest\/mbest/m,
+  ],
   ['netstat', /Destination[ \t]+Gateway[ \t]+Genmask/],
   ['iproute', /^[ \t]*(?:[a-z]+ )?(?:default|[\da-f]*[.:]\S*) (?:via \S+ )?dev \S/m],
 ];
@@ -122,8 +128,14 @@ export function createTableReader(kind: TableKind, text: string): (line: string)
       return NO_DESTINATION;
     }
     const operandTokens = tokens.slice(addressIndex);
-    if (operandTokens[1] === '/' || (kind !== 'bgp' && operandTokens[1]?.match(/^(?:0|128|192|2\d\d)\./))) {
-      return readListTokens(kind === 'bgp' ? removeBgpAttributes(operandTokens) : operandTokens, 'mask');
+    if (
+      operandTokens[1] === '/' ||
+      (kind !== 'bgp' && operandTokens[1]?.match(/^(?:0|128|192|2\d\d)\./))
+    ) {
+      return readListTokens(
+        kind === 'bgp' ? removeBgpAttributes(operandTokens) : operandTokens,
+        'mask'
+      );
     }
     if (operandTokens[0]?.startsWith('255.')) {
       return createFailure('The destination is a name. Replace it with its address');

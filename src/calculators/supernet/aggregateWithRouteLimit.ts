@@ -71,10 +71,15 @@ function solveNode<A extends Address>(
   return { prefix, halves, solutions };
 }
 
-function collectRoutes<A extends Address>(node: TrieNode<A>, routeCount: number): SummaryRoute<A>[] {
+function collectRoutes<A extends Address>(
+  node: TrieNode<A>,
+  routeCount: number
+): SummaryRoute<A>[] {
   const solution = node.solutions[routeCount - 1];
   if (!solution) {
-    throw new RangeError(`routeCount must be in 1..${node.solutions.length}, received ${routeCount}`);
+    throw new RangeError(
+      `routeCount must be in 1..${node.solutions.length}, received ${routeCount}`
+    );
   }
   if (routeCount === 1 || !node.halves) {
     return [{ prefix: node.prefix, excessAddressCount: solution.excessAddressCount }];
@@ -101,6 +106,8 @@ export function aggregateWithRouteLimit<A extends Address>(
   const root = solveNode(family, aggregateExactly(family, prefixes), routeLimit);
   // Excess never rises with the route count, so the last solution has the least.
   const leastExcess = root.solutions[root.solutions.length - 1]?.excessAddressCount;
-  const bestIndex = root.solutions.findIndex(solution => solution.excessAddressCount === leastExcess);
+  const bestIndex = root.solutions.findIndex(
+    solution => solution.excessAddressCount === leastExcess
+  );
   return collectRoutes(root, bestIndex + 1);
 }

@@ -33,7 +33,10 @@ export function findOutlier<A extends Address>(
 ): Outlier<A> | null {
   let outlier: Outlier<A> | null = null;
   // Only the prefixes that hold the lowest and the highest address determine the supernet.
-  for (const candidate of [...disjointPrefixes.slice(0, 1), ...disjointPrefixes.slice(1).slice(-1)]) {
+  for (const candidate of [
+    ...disjointPrefixes.slice(0, 1),
+    ...disjointPrefixes.slice(1).slice(-1),
+  ]) {
     const widening = measureWidening(family, supernet, prefixes, candidate);
     const threshold: number = outlier ? outlier.widenedBitCount + 1 : MIN_WIDENED_BIT_COUNT;
     if (widening && widening.widenedBitCount >= threshold) {

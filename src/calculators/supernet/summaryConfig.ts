@@ -89,10 +89,14 @@ export function buildSummaryConfig(request: SummaryConfigRequest): string[] {
     } else if (inputKeys.has(getPrefixKey(route))) {
       commentLines.push(`! ${cidr} skipped: in your list, Null0 could replace it`);
     } else if (family.name === 'IPv4') {
-      commandLines.push(formatCommand(`${family.format(route.network)} ${formatMask(route.length)}`));
+      commandLines.push(
+        formatCommand(`${family.format(route.network)} ${formatMask(route.length)}`)
+      );
     } else {
       commandLines.push(formatCommand(cidr));
     }
   }
-  return commandLines.length > 0 ? [...contextLines, ...commandLines, ...commentLines] : commentLines;
+  return commandLines.length > 0
+    ? [...contextLines, ...commandLines, ...commentLines]
+    : commentLines;
 }

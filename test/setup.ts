@@ -1,0 +1,7 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: 20270110 });
+
+jest.mock('react-native-safe-area-context', () =>
+  require('react-native-safe-area-context/jest/mock').default
+);
