@@ -1,0 +1,48 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type * as z from 'zod';
+
+import { SCHEMA_VERSION } from '../records';
+
+export type KeyValueStorage = Omit<AsyncStorage, 'clear' | 'removeMany'>;
+
+/** SQLite on Android 7 to 11 allows 999 variables in a statement. */
+const MAX_KEYS_PER_READ = 200;
+
+export function serializeRecord(record: object): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record });
+}
+
+/** Returns null when `json` is not JSON or does not match `schema`. */
+export function parseRecord<Value>(json: string, schema: z.ZodType<Value>): Value | null {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch {
+    return null;
+  }
+}
+
+export async function listKeys(storage: KeyValueStorage, keyPrefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
+}
+
+/** Reads and validates each record separately. A key with no record is skipped. */
+export async function readRecords<Value>(
+  storage: KeyValueStorage,
+  keys: readonly string[],
+  schema: z.ZodType<Value>
+): Promise<{ records: Value[]; unreadableCount: number }> {
+  const records: Value[] = [];
+  let unreadableCount = 0;
+  for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_READ) {
+    const values = await storage.getMany(keys.slice(offset, offset + MAX_KEYS_PER_READ));
+    for (const json of Object.values(values).filter(value => value !== null)) {
+      const record = parseRecord(json, schema);
+      if (record === null) {
+        unreadableCount++;
+      } else {
+        records.push(record);
+      }
+    }
+  }
+  return { records, unreadableCount };
+}
