@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import type { ParseFailure } from '@/calculators/parseResult';
+
+import { AppText } from './AppText';
+
+export function FieldError({ failure: { message, hint } }: { failure: ParseFailure }) {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View>
+      <AppText role="alert" variant="control" color="danger">
+        {message}
+      </AppText>
+      {hint !== undefined && (
+        <AppText variant="control" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/config/theme';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useScrollToRow } from '@/hooks/useScrollToRow';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+import { getColumnStyle } from './contentColumn';
+import { VERTICAL_SCROLL_PROPS } from './scrollProps';
+
+interface ListBodyProps<Item> {
+  items: readonly Item[];
+  renderItem: ListRenderItem<Item>;
+  getKey?(item: Item, index: number): string;
+  /** About one screen of rows. */
+  initialRowCount: number;
+  header?: ReactElement;
+  /** Keeps the header above the list in the split view, where there is height to spare. */
+  isHeaderPinnable?: boolean;
+  emptyState?: ReactElement;
+  footer?: ReactElement | null;
+  /** The row to keep in view, or -1 for none. */
+  revealedIndex?: number;
+}
+
+/** A virtualized list in the content column. */
+export function ListBody<Item>({
+  items,
+  renderItem,
+  getKey,
+  initialRowCount,
+  header,
+  isHeaderPinnable,
+  emptyState,
+  footer,
+  revealedIndex = -1,
+}: ListBodyProps<Item>) {
+  const { isSplitView, isLargeText } = useWindowLayout();
+  const scrollToRowProps = useScrollToRow<Item>(revealedIndex);
+  const paddingBottom = useBottomInset() + spacing.lg;
+  const isHeaderPinned = isHeaderPinnable && isSplitView && !isLargeText;
+  const headerView = header && <View style={styles.header}>{header}</View>;
+  return (
+    <>
+      {isHeaderPinned && <View style={getColumnStyle()}>{headerView}</View>}
+      <FlatList
+        {...VERTICAL_SCROLL_PROPS}
+        {...scrollToRowProps}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getKey}
+        initialNumToRender={initialRowCount}
+        maxToRenderPerBatch={initialRowCount}
+        windowSize={3}
+        // On Android, clipping detaches the header's search field and closes the keyboard.
+        removeClippedSubviews={false}
+        ListHeaderComponent={isHeaderPinned ? undefined : headerView}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer ?? undefined}
+        contentContainerStyle={[getColumnStyle(), styles.content, { paddingBottom }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,75 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { fonts, insetSurface, selectedSurface, spacing } from '@/config/theme';
+
+import { AppText } from './AppText';
+import { HORIZONTAL_SCROLL_PROPS } from './scrollProps';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  accessibilityLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  isDisabled?: boolean;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  segments,
+  value,
+  onChange,
+  isDisabled,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      <ScrollView {...HORIZONTAL_SCROLL_PROPS} contentContainerStyle={styles.content}>
+        {segments.map(segment => {
+          const isSelected = segment.value === value;
+          return (
+            <Touchable
+              key={segment.label}
+              role="radio"
+              aria-label={segment.accessibilityLabel ?? segment.label}
+              aria-checked={isSelected}
+              disabled={isDisabled}
+              onPress={() => onChange(segment.value)}
+              style={styles.segment}>
+              <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+                <AppText
+                  variant="control"
+                  color={isSelected ? 'accentText' : 'textSecondary'}
+                  style={isSelected && styles.selectedLabel}>
+                  {segment.label}
+                </AppText>
+              </View>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { ...insetSurface, overflow: 'hidden' },
+  content: { flexGrow: 1, paddingHorizontal: 3 },
+  segment: { flexGrow: 1, paddingVertical: 3 },
+  thumb: {
+    alignItems: 'center',
+    borderColor: insetSurface.backgroundColor,
+    borderRadius: 9,
+    borderWidth: 1,
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  selectedThumb: selectedSurface,
+  selectedLabel: { fontFamily: fonts.semiBold },
+});
