@@ -1,0 +1,103 @@
+import {
+  type ComponentProps,
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DetailHeader } from '@/components/DetailHeader';
+import { Screen } from '@/components/Screen';
+import { ScrollBody } from '@/components/ScrollBody';
+import { TextButton } from '@/components/TextButton';
+import { sizes, spacing } from '@/config/theme';
+import { CALCULATORS, type CalculatorId } from '@/content/calculatorCatalog';
+import { getById } from '@/content/getById';
+import { useCopy } from '@/hooks/useCopy';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+
+const COLUMN_GAP = spacing.xl;
+/** A card's padding and border, on both sides. */
+const CARD_INSET = 2 * (spacing.lg + 1);
+
+const CardContentWidthContext = createContext(0);
+
+/** Returns the width inside a result card. It is computed, so values fit on their first frame. */
+export function useCardContentWidth(): number {
+  return useContext(CardContentWidthContext);
+}
+
+export function CardWidthProvider({
+  isTwoColumn,
+  children,
+}: PropsWithChildren<{ isTwoColumn: boolean }>) {
+  const { left, right } = useSafeAreaInsets();
+  const availableWidth = useWindowLayout().width - left - right - 2 * spacing.lg;
+  const columnWidth = isTwoColumn
+    ? (Math.min(availableWidth, sizes.wideContentWidth) - COLUMN_GAP) / 2
+    : Math.min(availableWidth, sizes.readingWidth);
+  return (
+    <CardContentWidthContext value={columnWidth - CARD_INSET}>{children}</CardContentWidthContext>
+  );
+}
+
+interface CalculatorLayoutProps extends PropsWithChildren {
+  calculatorId: CalculatorId;
+  /** Builds the labeled block for "Copy all". Absent while there is no result. */
+  buildReport?: (() => string) | null;
+  scrollRef?: ComponentProps<typeof ScrollBody>['ref'];
+}
+
+export function CalculatorLayout({
+  calculatorId,
+  buildReport,
+  scrollRef,
+  children,
+}: CalculatorLayoutProps) {
+  const navigation = useRootNavigation();
+  const copy = useCopy();
+  const { isWide } = useWindowLayout();
+  const contentWidth = isWide ? 'wide' : 'reading';
+  return (
+    <Screen>
+      <DetailHeader
+        title={getById(CALCULATORS, calculatorId).title}
+        onBack={navigation.goBack}
+        contentWidth={contentWidth}
+        action={
+          buildReport && (
+            <TextButton
+              label="Copy all"
+              accessibilityLabel="Copy all results"
+              onPress={() => copy(buildReport())}
+            />
+          )
+        }
+      />
+      <ScrollBody ref={scrollRef} contentWidth={contentWidth}>
+        <CardWidthProvider isTwoColumn={isWide}>{children}</CardWidthProvider>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+/** Results follow their input, or sit beside it in a wide window. */
+export function InputAndResults({ input, children }: PropsWithChildren<{ input: ReactNode }>) {
+  const { isWide } = useWindowLayout();
+  const columnStyle = [styles.column, isWide && styles.wideColumn];
+  return (
+    <View style={isWide ? styles.sideBySide : styles.column}>
+      <View style={columnStyle}>{input}</View>
+      <View style={columnStyle}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  sideBySide: { alignItems: 'flex-start', flexDirection: 'row', gap: COLUMN_GAP },
+  wideColumn: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useCallback, useMemo } from 'react';
+
+import { getPrefixKey, type Prefix } from '@/calculators/address/prefix';
+import { parsePrefixList } from '@/calculators/prefixList/parsePrefixList';
+import { aggregateWithRouteLimit } from '@/calculators/supernet/aggregateWithRouteLimit';
+
+import { useCalculatorInput } from '../useCalculatorInput';
+import { analyzePrefixList } from './analyzePrefixList';
+
+export function useSupernet() {
+  const [input, updateInput] = useCalculatorInput('supernet');
+  const { inputText, checkOverrides } = input;
+
+  const parsedList = useMemo(() => parsePrefixList(inputText), [inputText]);
+  const analysis = useMemo(
+    () => (parsedList.isValid ? analyzePrefixList(parsedList.value, checkOverrides) : null),
+    [parsedList, checkOverrides]
+  );
+  const summary = analysis?.summary;
+  const routeLimit = Math.min(input.routeLimit ?? Infinity, summary?.exactPrefixes.length ?? 1);
+  const routes = useMemo(
+    () =>
+      summary ? aggregateWithRouteLimit(summary.family, summary.exactPrefixes, routeLimit) : [],
+    [summary, routeLimit]
+  );
+
+  // Choices made for one list must not carry over to the next.
+  const setInputText = (text: string) =>
+    updateInput(
+      text === '' ? { inputText: text, checkOverrides: {}, routeLimit: null } : { inputText: text }
+    );
+
+  const setChecked = useCallback(
+    (prefix: Prefix, isChecked: boolean) =>
+      updateInput(current => ({
+        checkOverrides: { ...current.checkOverrides, [getPrefixKey(prefix)]: isChecked },
+      })),
+    [updateInput]
+  );
+
+  return {
+    input,
+    updateInput,
+    setInputText,
+    setChecked,
+    limitMessage: parsedList.isValid ? null : parsedList.message,
+    analysis,
+    routeLimit,
+    routes,
+  };
+}
