@@ -1,0 +1,80 @@
+import { useCallback } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ListBody } from '@/components/ListBody';
+import { SplitView } from '@/components/SplitView';
+import { useOpenDetail } from '@/hooks/useOpenDetail';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
+import { usePrefsStore, useQuestionStore, useStores } from '@/store/StoreContext';
+
+import { QuestionDetail } from './QuestionDetail';
+import { QuestionListHeader } from './QuestionListHeader';
+import { QuestionRow } from './QuestionRow';
+import { useQuestionList } from './useQuestionList';
+import { useRememberQuestion } from './useRememberQuestion';
+
+export function QuestionsScreen() {
+  const listState = useQuestionList();
+  const { questions, filters, savedIds, resetFilters } = listState;
+  const { isSplitView } = useWindowLayout();
+  const selectedId = useQuestionStore(state => state.selectedId);
+  const preferredId = usePrefsStore(state => selectedId ?? state.prefs.lastQuestionId);
+  const paneIndex = isSplitView
+    ? Math.max(
+        questions.findIndex(({ id }) => id === preferredId),
+        0
+      )
+    : -1;
+  const paneQuestion = questions[paneIndex];
+
+  const openDetail = useOpenDetail('question', useStores().questionStore);
+  const rememberQuestion = useRememberQuestion();
+  const openQuestion = useCallback(
+    (id: string) => {
+      openDetail(id);
+      rememberQuestion(id);
+    },
+    [openDetail, rememberQuestion]
+  );
+
+  const isNothingSaved = filters.isSavedOnly && savedIds.length === 0;
+  const list = (
+    <ListBody
+      isHeaderPinnable
+      header={<QuestionListHeader {...listState} />}
+      items={questions}
+      initialRowCount={isSplitView ? 7 : 4}
+      revealedIndex={paneQuestion ? paneIndex : -1}
+      renderItem={({ item, index }) => (
+        <QuestionRow
+          question={item}
+          isSaved={savedIds.includes(item.id)}
+          isSelected={index === paneIndex}
+          onPress={openQuestion}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={isNothingSaved ? 'bookmark' : 'search'}
+          title="No questions match these filters"
+          message={
+            isNothingSaved
+              ? 'Tap the bookmark on a question to save it here.'
+              : 'Try another word, track or difficulty.'
+          }
+          action={{ label: 'Reset', icon: 'restart', onPress: resetFilters }}
+        />
+      }
+    />
+  );
+  const detail = paneQuestion ? (
+    <QuestionDetail questionId={paneQuestion.id} onMove={openQuestion} onAnswer={openQuestion} />
+  ) : (
+    <EmptyState
+      icon="question"
+      title="Pick a question"
+      message="It opens here, with an explanation for every option."
+    />
+  );
+  return <SplitView list={list} detail={detail} />;
+}
