@@ -12,6 +12,7 @@ function createPlatformProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
+    fakeTimers: { enableGlobally: true },
     haste: { ...preset.haste, defaultPlatform: platform },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     testMatch,
@@ -21,7 +22,8 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // On a cold cache, the first render in a file also transforms React Native.
+  testTimeout: 120_000,
   projects: [
     createPlatformProject('ios', ['<rootDir>/src/**/__tests__/*.test.{ts,tsx}']),
     // The flows through the whole app, and the code that branches on the platform, run twice.
