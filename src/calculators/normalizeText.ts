@@ -11,8 +11,14 @@ function normalizeCharacter(character: string): string {
   if (/[\u2010-\u2015\u2212]/.test(character)) {
     return '-';
   }
-  if (/[\u2018-\u201f]/.test(character)) {
+  if (/[\u2018-\u201b]/.test(character)) {
+    return "'";
+  }
+  if (/[\u201c-\u201f]/.test(character)) {
     return '"';
+  }
+  if (/[\u3002\uff61]/.test(character)) {
+    return '.';
   }
   if (/[\uff01-\uff5e]/.test(character)) {
     return String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET);

@@ -19,17 +19,26 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
   return `${groupDigits(count)} ${count === 1 ? singular : plural}`;
 }
 
+function readGroupedDigits(digits: string): number {
+  return Number(digits.replace(/[, ]/g, ''));
+}
+
 /** Parses a decimal integer in `minimum..maximum`, with optional thousands separators. */
 export function parseInteger(text: string, minimum: number, maximum: number): ParseResult<number> {
   const digits = normalizeField(text);
   const message = `Enter a whole number from ${groupDigits(minimum)} to ${groupDigits(maximum)}`;
-  if (digits === '' || PARTIAL_GROUPED_INTEGER_PATTERN.test(digits)) {
+  if (digits === '') {
     return createIncompleteFailure(message);
+  }
+  if (PARTIAL_GROUPED_INTEGER_PATTERN.test(digits)) {
+    const leastCompletion = digits.replace(/\d*$/, lastGroup => lastGroup.padEnd(3, '0'));
+    const isIncomplete = readGroupedDigits(leastCompletion) <= maximum;
+    return { ...createFailure(message), isIncomplete };
   }
   if (!INTEGER_PATTERN.test(digits)) {
     return createFailure(message);
   }
-  const value = Number(digits.replace(/[, ]/g, ''));
+  const value = readGroupedDigits(digits);
   if (value < minimum) {
     return value === 0 ? createFailure(message) : createIncompleteFailure(message);
   }

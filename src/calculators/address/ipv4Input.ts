@@ -10,31 +10,35 @@ export interface AddressWithLength {
   prefixLength: number | null;
 }
 
-const LEADING_KEYWORD_PATTERN = /^(?:ip(?:v4)? address|inet)\s+/i;
-const LENGTH_SEPARATOR_PATTERN = /\s*\/\s*|\s+(?:(?:net)?mask\s+)?/i;
+/** Captures the address, the length or mask, and whatever follows. Every text matches. */
+const INPUT_PATTERN =
+  /^(?:(?:ip(?:v4)? address|inet)\s+)?([^\s/]*)(?:(?:\s*\/\s*|\s+(?:(?:net)?mask\s+)?)([^\s/]*))?([^]*)/i;
 
-/** Parses "26", "/26" or "255.255.255.192". */
-export function parseLengthOrMask(text: string): ParseResult<number> {
-  const value = normalizeField(text).replace(/^\/\s*/, '');
-  if (value.includes('.')) {
-    return parseMask(value);
+function parseLengthToken(token: string): ParseResult<number> {
+  if (token.includes('.')) {
+    return parseMask(token);
   }
-  const length = parsePrefixLength(ipv4, value);
+  const length = parsePrefixLength(ipv4, token);
   if (length.isValid) {
     return length;
   }
   // "255" is too large for a length, but it starts a mask.
-  const mask = parseMask(value);
+  const mask = parseMask(token);
   return { ...length, isIncomplete: !mask.isValid && mask.isIncomplete };
+}
+
+/** Parses "26", "/26" or "255.255.255.192". */
+export function parseLengthOrMask(text: string): ParseResult<number> {
+  return parseLengthToken(normalizeField(text).replace(/^\/\s*/, ''));
 }
 
 /** Parses an address that may be followed by a prefix length or a mask. */
 export function parseAddressWithLength(text: string): ParseResult<AddressWithLength> {
-  const value = normalizeField(text).replace(LEADING_KEYWORD_PATTERN, '');
-  const [addressText = '', lengthText, extraText] = value.split(LENGTH_SEPARATOR_PATTERN, 3);
+  const [, addressText = '', lengthText, extraText] =
+    INPUT_PATTERN.exec(normalizeField(text)) ?? [];
   const address = parseIpv4(addressText);
   if (!address.isValid) {
-    if (addressText.includes('::')) {
+    if (/:.*:/.test(addressText)) {
       return createFailure('Enter an IPv4 address, not IPv6');
     }
     return lengthText === undefined ? address : createFailure(address.message);
@@ -42,10 +46,10 @@ export function parseAddressWithLength(text: string): ParseResult<AddressWithLen
   if (lengthText === undefined) {
     return createSuccess({ address: address.value, prefixLength: null });
   }
-  if (extraText !== undefined) {
+  if (extraText) {
     return createFailure('Enter one address and one prefix length or mask');
   }
-  const length = parseLengthOrMask(lengthText);
+  const length = parseLengthToken(lengthText);
   return length.isValid
     ? createSuccess({ address: address.value, prefixLength: length.value })
     : length;

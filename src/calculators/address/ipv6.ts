@@ -2,6 +2,7 @@ import {
   createFailure,
   createIncompleteFailure,
   createSuccess,
+  type ParseFailure,
   type ParseResult,
 } from '../parseResult';
 import { type AddressFamily, createLengthLookup } from './addressFamily';
@@ -10,110 +11,122 @@ import { formatIpv4, parseIpv4 } from './ipv4';
 export const IPV6_BIT_COUNT = 128;
 
 const GROUP_COUNT = 8;
+const GROUP_DIGIT_COUNT = 4;
+const DIGIT_COUNT = GROUP_COUNT * GROUP_DIGIT_COUNT;
 const IPV4_MAPPED_PREFIX = 0xffffn;
 
-/** RFC 4291, section 2.2: the last 32 bits may be written in dotted decimal. */
-function replaceDottedTail(text: string): ParseResult<string> {
-  const tailIndex = text.lastIndexOf(':') + 1;
-  if (tailIndex === 0) {
-    return createFailure('Not an IPv6 address: it has no colon');
-  }
-  const tail = parseIpv4(text.slice(tailIndex));
-  if (!tail.isValid) {
-    return tail;
-  }
-  const groups = [tail.value >>> 16, tail.value & 0xffff].map(group => group.toString(16));
-  return createSuccess(text.slice(0, tailIndex) + groups.join(':'));
-}
+const GROUPS = '(?:[\\da-f]{1,4}(?::[\\da-f]{1,4})*)?';
+const ADDRESS_PATTERN = new RegExp(`^(${GROUPS})(?:::(${GROUPS}))?$`, 'i');
 
-function padGroups(text: string): string {
-  let digits = '';
-  if (text !== '') {
-    for (const group of text.split(':')) {
-      digits += group.padStart(4, '0');
-    }
-  }
-  return digits;
-}
+/** Runs of 8 down to 2 zero groups. RFC 5952, section 4.2.2 never compresses a single one. */
+const ZERO_RUNS = [8, 7, 6, 5, 4, 3, 2].map(groupCount => `${':0'.repeat(groupCount)}:`);
 
-function parseHexGroups(text: string): ParseResult<bigint> {
+function explainInvalidAddress(text: string): ParseFailure {
   if (/[^\da-f:]/i.test(text)) {
     return createFailure('Use hex digits and colons only');
   }
   if (/[^:]{5}/.test(text)) {
     return createFailure('A group has at most four hex digits');
   }
-  const [head = '', tail, extraPart] = text.split('::');
-  if (extraPart !== undefined || tail?.startsWith(':')) {
+  if (/:::|::.*::/.test(text)) {
     return createFailure('Use :: only once');
   }
-  if (head.startsWith(':') && text !== ':') {
+  if (/^:[^:]/.test(text)) {
     return createFailure('An address cannot start with a single colon');
   }
-  const headDigits = padGroups(head);
-  const tailDigits = padGroups(tail ?? '');
-  const missingGroupCount = GROUP_COUNT - (headDigits.length + tailDigits.length) / 4;
-  if (missingGroupCount < (tail === undefined ? 0 : 1)) {
-    return createFailure('An address has at most eight groups');
+  // :: stands for at least one group, and a trailing colon announces one.
+  const groupCount = text.replace('::', ':0:').replace(/^:/, '').split(':').length;
+  return groupCount > GROUP_COUNT
+    ? createFailure('An address has at most eight groups')
+    : createIncompleteFailure('An address has eight groups, or :: for the missing ones');
+}
+
+function padGroups(text = ''): string {
+  let digits = '';
+  if (text !== '') {
+    for (const group of text.split(':')) {
+      digits += group.padStart(GROUP_DIGIT_COUNT, '0');
+    }
   }
-  if ((tail ?? head).endsWith(':') || (tail === undefined && missingGroupCount > 0)) {
-    return createIncompleteFailure('An address has eight groups, or :: for the missing ones');
+  return digits;
+}
+
+function parseHexGroups(text: string): ParseResult<bigint> {
+  const match = ADDRESS_PATTERN.exec(text);
+  if (!match) {
+    return explainInvalidAddress(text);
   }
-  return createSuccess(BigInt(`0x${headDigits}${'0000'.repeat(missingGroupCount)}${tailDigits}`));
+  const headDigits = padGroups(match[1]);
+  const tailDigits = padGroups(match[2]);
+  const missingDigitCount = DIGIT_COUNT - headDigits.length - tailDigits.length;
+  const isCompressed = match[2] !== undefined;
+  if (isCompressed ? missingDigitCount <= 0 : missingDigitCount !== 0) {
+    return explainInvalidAddress(text);
+  }
+  return createSuccess(BigInt(`0x${headDigits}${'0'.repeat(missingDigitCount)}${tailDigits}`));
+}
+
+/** RFC 4291, section 2.2: the last 32 bits may be written in dotted decimal. */
+function parseWithDottedTail(text: string): ParseResult<bigint> {
+  const tailIndex = text.lastIndexOf(':') + 1;
+  if (tailIndex === 0) {
+    return createFailure('Not an IPv6 address: it has no colon');
+  }
+  if (text.indexOf('.') < tailIndex) {
+    return createFailure('An IPv4 part can only come last');
+  }
+  const head = parseHexGroups(`${text.slice(0, tailIndex)}0:0`);
+  if (!head.isValid) {
+    return createFailure(head.message);
+  }
+  const tail = parseIpv4(text.slice(tailIndex));
+  return tail.isValid ? createSuccess(head.value + BigInt(tail.value)) : tail;
 }
 
 export function parseIpv6(text: string): ParseResult<bigint> {
-  if (!text.includes('.')) {
-    return parseHexGroups(text);
-  }
-  const hexText = replaceDottedTail(text);
-  return hexText.isValid ? parseHexGroups(hexText.value) : hexText;
+  return text.includes('.') ? parseWithDottedTail(text) : parseHexGroups(text);
 }
 
 /** Returns the eight groups of `address`, each four lowercase hex digits. */
 export function getIpv6Groups(address: bigint): string[] {
-  const digits = address.toString(16).padStart(32, '0');
-  const groups = [];
-  for (let offset = 0; offset < digits.length; offset += 4) {
-    groups.push(digits.slice(offset, offset + 4));
+  return address.toString(16).padStart(DIGIT_COUNT, '0').match(/.{4}/g) ?? [];
+}
+
+/** Returns the eight groups without leading zeros, with a colon on both sides of each. */
+function formatDelimitedGroups(address: bigint): string {
+  let text = ':';
+  for (let shift = 96n; shift >= 0n; shift -= 32n) {
+    const word = Number((address >> shift) & 0xffffffffn);
+    text += `${(word >>> 16).toString(16)}:${(word & 0xffff).toString(16)}:`;
   }
-  return groups;
+  return text;
 }
 
-/** RFC 5952, section 4.2: the longest run of zero groups; the first run wins a tie. */
-function findLongestZeroRun(groups: readonly string[]) {
-  let longestRun = { startIndex: 0, length: 0 };
-  let runLength = 0;
-  for (let index = 0; index < groups.length; index++) {
-    runLength = groups[index] === '0000' ? runLength + 1 : 0;
-    if (runLength > longestRun.length) {
-      longestRun = { startIndex: index + 1 - runLength, length: runLength };
-    }
-  }
-  return longestRun;
-}
-
-function joinGroups(groups: readonly string[]): string {
-  return groups.join(':').replace(/\b0{1,3}/g, '');
-}
-
-/** Formats per RFC 5952. Section 5 keeps dotted decimal for an IPv4-mapped address. */
+/**
+ * Formats per RFC 5952: the longest run of zero groups becomes ::, the first run wins a tie, and
+ * an IPv4-mapped address keeps dotted decimal.
+ */
 export function formatIpv6(address: bigint): string {
   if (address >> 32n === IPV4_MAPPED_PREFIX) {
     return `::ffff:${formatIpv4(Number(address & 0xffffffffn))}`;
   }
-  const groups = getIpv6Groups(address);
-  const { startIndex, length } = findLongestZeroRun(groups);
-  if (length < 2) {
-    return joinGroups(groups);
+  const text = formatDelimitedGroups(address);
+  for (const zeroRun of ZERO_RUNS) {
+    const runIndex = text.indexOf(zeroRun);
+    if (runIndex >= 0) {
+      return `${text.slice(1, runIndex)}::${text.slice(runIndex + zeroRun.length, -1)}`;
+    }
   }
-  const head = joinGroups(groups.slice(0, startIndex));
-  return `${head}::${joinGroups(groups.slice(startIndex + length))}`;
+  return text.slice(1, -1);
 }
 
 const getBlockSize = createLengthLookup(
   IPV6_BIT_COUNT,
   length => 1n << BigInt(IPV6_BIT_COUNT - length)
+);
+const getMask = createLengthLookup(
+  IPV6_BIT_COUNT,
+  length => getBlockSize(0) - getBlockSize(length)
 );
 
 export const ipv6: AddressFamily<bigint> = {
@@ -125,7 +138,7 @@ export const ipv6: AddressFamily<bigint> = {
   add: (left, right) => left + right,
   subtract: (left, right) => left - right,
   getBlockSize,
-  clearHostBits: (address, prefixLength) => address - (address % getBlockSize(prefixLength)),
+  clearHostBits: (address, prefixLength) => address & getMask(prefixLength),
   countCommonBits: (left, right) =>
     left === right ? IPV6_BIT_COUNT : IPV6_BIT_COUNT - (left ^ right).toString(2).length,
 };
