@@ -1,6 +1,7 @@
 import type { AddressFamily } from '../address/addressFamily';
 import { formatMask } from '../address/ipv4Mask';
-import { formatPrefix, getPrefixKey, type Prefix } from '../address/prefix';
+import { containsAddress, formatPrefix, getPrefixKey, type Prefix } from '../address/prefix';
+import { countAddresses, removeNestedPrefixes } from '../address/prefixSet';
 
 export type ConfigKind = 'prefixList' | 'bgp' | 'ospf' | 'eigrp' | 'discard';
 
@@ -68,32 +69,61 @@ export interface SummaryConfigRequest {
   inputPrefixes: readonly Prefix[];
 }
 
+/** True when `route` holds an address that no longer prefix of `prefixes` holds. */
+function hasExcess(family: AddressFamily, route: Prefix, prefixes: readonly Prefix[]): boolean {
+  const nestedPrefixes = prefixes.filter(
+    prefix => prefix.length > route.length && containsAddress(family, route, prefix.network)
+  );
+  const listedAddressCount = countAddresses(family, removeNestedPrefixes(family, nestedPrefixes));
+  return listedAddressCount < family.getBlockSize(route.length);
+}
+
 /**
- * Returns IOS XE configuration lines. A summary command installs a Null0 route, which would
- * compete with a live route of the same prefix, so a /0 and an input prefix get a comment instead.
+ * A summary command installs a Null0 route. Returns a lookup for the reason why that route could
+ * drop the traffic of an input prefix, which is null for a safe route.
  */
+function createSkipReasonLookup({ family, routes, inputPrefixes }: SummaryConfigRequest) {
+  const inputKeys = new Set(inputPrefixes.map(getPrefixKey));
+  // Every summary overrides the default route for its excess, so a /0 is no reason to skip one.
+  const specificPrefixes = [...routes, ...inputPrefixes].filter(prefix => prefix.length > 0);
+  const outermostKeys = new Set(removeNestedPrefixes(family, specificPrefixes).map(getPrefixKey));
+  return (route: Prefix): string | null => {
+    const key = getPrefixKey(route);
+    if (route.length === 0) {
+      return 'Null0 would replace the default route';
+    }
+    if (inputKeys.has(key)) {
+      return 'in your list, Null0 could replace it';
+    }
+    return !outermostKeys.has(key) && hasExcess(family, route, inputPrefixes)
+      ? 'Null0 would override part of a wider prefix in your list'
+      : null;
+  };
+}
+
+function formatRouteOperand(family: AddressFamily, route: Prefix): string {
+  return family.name === 'IPv4'
+    ? `${family.format(route.network)} ${formatMask(route.length)}`
+    : formatPrefix(family, route);
+}
+
+/** Returns IOS XE configuration lines. A route that could drop live traffic gets a comment. */
 export function buildSummaryConfig(request: SummaryConfigRequest): string[] {
-  const { family, kind, routes, inputPrefixes } = request;
+  const { family, kind, routes } = request;
   const { contextLines, formatCommand } = TEMPLATES[family.name][kind];
   if (kind === 'prefixList') {
     return routes.map(route => formatCommand(formatPrefix(family, route)));
   }
 
-  const inputKeys = new Set(inputPrefixes.map(getPrefixKey));
+  const findSkipReason = createSkipReasonLookup(request);
   const commentLines: string[] = [];
   const commandLines: string[] = [];
   for (const route of routes) {
-    const cidr = formatPrefix(family, route);
-    if (route.length === 0) {
-      commentLines.push(`! ${cidr} skipped: Null0 would replace the default route`);
-    } else if (inputKeys.has(getPrefixKey(route))) {
-      commentLines.push(`! ${cidr} skipped: in your list, Null0 could replace it`);
-    } else if (family.name === 'IPv4') {
-      commandLines.push(
-        formatCommand(`${family.format(route.network)} ${formatMask(route.length)}`)
-      );
+    const skipReason = findSkipReason(route);
+    if (skipReason === null) {
+      commandLines.push(formatCommand(formatRouteOperand(family, route)));
     } else {
-      commandLines.push(formatCommand(cidr));
+      commentLines.push(`! ${formatPrefix(family, route)} skipped: ${skipReason}`);
     }
   }
   return commandLines.length > 0
