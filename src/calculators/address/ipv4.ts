@@ -62,6 +62,6 @@ export const ipv4: AddressFamily<number> = {
   add: (left, right) => left + right,
   subtract: (left, right) => left - right,
   getBlockSize,
-  clearHostBits: (address, prefixLength) => address - (address % getBlockSize(prefixLength)),
+  clearHostBits: (address, prefixLength) => (address & -getBlockSize(prefixLength)) >>> 0,
   countCommonBits: (left, right) => Math.clz32(left ^ right),
 };

@@ -76,19 +76,21 @@ export function subtractPrefixes<A extends Address>(
   children: readonly Prefix<A>[]
 ): Prefix<A>[] {
   const remainingPrefixes: Prefix<A>[] = [];
-  const appendGap = (startAddress: A, endAddress: A) => {
-    if (startAddress < endAddress) {
-      const lastAddress = family.subtract(endAddress, family.getBlockSize(family.bitCount));
-      remainingPrefixes.push(...convertRangeToPrefixes(family, startAddress, lastAddress));
+  let childIndex = 0;
+  // Halves each block, in address order, until it is a child or holds no child.
+  const visitBlock = (network: A, endAddress: A, length: number) => {
+    const child = children[childIndex];
+    if (!child || child.network >= endAddress) {
+      remainingPrefixes.push({ network, length });
+    } else if (child.length === length) {
+      childIndex++;
+    } else {
+      const midpoint = family.add(network, family.getBlockSize(length + 1));
+      visitBlock(network, midpoint, length + 1);
+      visitBlock(midpoint, endAddress, length + 1);
     }
   };
-
-  let gapStartAddress = parent.network;
-  for (const child of children) {
-    appendGap(gapStartAddress, child.network);
-    gapStartAddress = getEndAddress(family, child);
-  }
-  appendGap(gapStartAddress, getEndAddress(family, parent));
+  visitBlock(parent.network, getEndAddress(family, parent), parent.length);
   return remainingPrefixes;
 }
 

@@ -1,92 +1,96 @@
 import type { Address, AddressFamily } from '../address/addressFamily';
-import { getEndAddress, type Prefix } from '../address/prefix';
-import { aggregateExactly, countAddresses } from '../address/prefixSet';
-import { findSupernet } from './summarizePrefixes';
+import { findCoveringPrefix, type Prefix } from '../address/prefix';
+import { aggregateExactly } from '../address/prefixSet';
 
 export interface SummaryRoute<A extends Address = Address> {
   prefix: Prefix<A>;
   excessAddressCount: A;
 }
 
-/** The least excess for one route count, and how many of those routes the lower half takes. */
-interface Solution<A extends Address> {
-  excessAddressCount: A;
-  lowerRouteCount: number;
-}
-
-/** A node of the path-compressed prefix trie. */
+/** A node of the path-compressed prefix trie. Index `i` of each array is for `i + 1` routes. */
 interface TrieNode<A extends Address> {
   prefix: Prefix<A>;
-  halves: [lower: TrieNode<A>, upper: TrieNode<A>] | null;
-  /** `solutions[i]` covers the node's leaves with exactly `i + 1` routes. */
-  solutions: Solution<A>[];
+  listedAddressCount: A;
+  halves: { lower: TrieNode<A>; upper: TrieNode<A> } | null;
+  /** The least excess of a cover of the node's leaves. */
+  excessCounts: A[];
+  /** How many routes of that cover lie in the lower half. */
+  lowerRouteCounts: number[];
 }
 
-/** Extends `solutions` with the best division of each route count between the two halves. */
-function addSplitSolutions<A extends Address>(
+/** Returns the parent of two nodes, with the best division of each route count between them. */
+function joinNodes<A extends Address>(
   family: AddressFamily<A>,
-  solutions: Solution<A>[],
-  [lower, upper]: [TrieNode<A>, TrieNode<A>],
+  lower: TrieNode<A>,
+  upper: TrieNode<A>,
   routeLimit: number
-) {
-  let lowerRouteCount = 0;
-  for (const lowerSolution of lower.solutions) {
-    lowerRouteCount++;
-    let solutionIndex = lowerRouteCount;
-    for (const upperSolution of upper.solutions) {
-      if (solutionIndex >= routeLimit) {
-        break;
+): TrieNode<A> {
+  const { add } = family;
+  const prefix = findCoveringPrefix(family, lower.prefix.network, upper.prefix.network);
+  const listedAddressCount = add(lower.listedAddressCount, upper.listedAddressCount);
+  const excessCounts = [family.subtract(family.getBlockSize(prefix.length), listedAddressCount)];
+  const lowerRouteCounts = [0];
+  const lowerExcessCounts = lower.excessCounts;
+  const upperExcessCounts = upper.excessCounts;
+
+  const maxRouteCount = Math.min(routeLimit, lowerExcessCounts.length + upperExcessCounts.length);
+  for (let routeCount = 2; routeCount <= maxRouteCount; routeCount++) {
+    let lowerIndex = Math.max(0, routeCount - 1 - upperExcessCounts.length);
+    let upperIndex = routeCount - 2 - lowerIndex;
+    const endIndex = Math.min(lowerExcessCounts.length, routeCount - 1);
+    let leastExcess = family.getBlockSize(0);
+    let bestLowerIndex = lowerIndex;
+    for (; lowerIndex < endIndex; lowerIndex++, upperIndex--) {
+      const excess = add(lowerExcessCounts[lowerIndex]!, upperExcessCounts[upperIndex]!);
+      if (excess < leastExcess) {
+        leastExcess = excess;
+        bestLowerIndex = lowerIndex;
       }
-      const excess = family.add(lowerSolution.excessAddressCount, upperSolution.excessAddressCount);
-      const bestSolution = solutions[solutionIndex];
-      if (!bestSolution || excess < bestSolution.excessAddressCount) {
-        solutions[solutionIndex] = { excessAddressCount: excess, lowerRouteCount };
-      }
-      solutionIndex++;
     }
+    excessCounts.push(leastExcess);
+    lowerRouteCounts.push(bestLowerIndex + 1);
   }
+  return { prefix, listedAddressCount, halves: { lower, upper }, excessCounts, lowerRouteCounts };
 }
 
-function solveNode<A extends Address>(
+/** Builds the trie of `leaves`, which are disjoint and in address order. */
+function buildTrie<A extends Address>(
   family: AddressFamily<A>,
   leaves: readonly Prefix<A>[],
   routeLimit: number
 ): TrieNode<A> {
-  const prefix = findSupernet(family, leaves);
-  const excessAddressCount = family.subtract(
-    family.getBlockSize(prefix.length),
-    countAddresses(family, leaves)
-  );
-  const solutions = [{ excessAddressCount, lowerRouteCount: 0 }];
-  if (leaves.length === 1) {
-    return { prefix, halves: null, solutions };
+  const first = leaves[0];
+  const last = leaves[leaves.length - 1];
+  if (!first || !last) {
+    throw new RangeError('leaves must hold at least 1 prefix, received 0');
   }
-  const midpoint = getEndAddress(family, { network: prefix.network, length: prefix.length + 1 });
+  if (first === last) {
+    return {
+      prefix: first,
+      listedAddressCount: family.getBlockSize(first.length),
+      halves: null,
+      excessCounts: [family.zero],
+      lowerRouteCounts: [0],
+    };
+  }
+  const halfLength = family.countCommonBits(first.network, last.network) + 1;
+  const midpoint = family.clearHostBits(last.network, halfLength);
   const upperIndex = leaves.findIndex(leaf => leaf.network >= midpoint);
-  const halves: TrieNode<A>['halves'] = [
-    solveNode(family, leaves.slice(0, upperIndex), routeLimit),
-    solveNode(family, leaves.slice(upperIndex), routeLimit),
-  ];
-  addSplitSolutions(family, solutions, halves, routeLimit);
-  return { prefix, halves, solutions };
+  const lower = buildTrie(family, leaves.slice(0, upperIndex), routeLimit);
+  const upper = buildTrie(family, leaves.slice(upperIndex), routeLimit);
+  return joinNodes(family, lower, upper, routeLimit);
 }
 
 function collectRoutes<A extends Address>(
-  node: TrieNode<A>,
+  { prefix, halves, excessCounts, lowerRouteCounts }: TrieNode<A>,
   routeCount: number
 ): SummaryRoute<A>[] {
-  const solution = node.solutions[routeCount - 1];
-  if (!solution) {
-    throw new RangeError(
-      `routeCount must be in 1..${node.solutions.length}, received ${routeCount}`
-    );
+  if (routeCount === 1 || !halves) {
+    return [{ prefix, excessAddressCount: excessCounts[0]! }];
   }
-  if (routeCount === 1 || !node.halves) {
-    return [{ prefix: node.prefix, excessAddressCount: solution.excessAddressCount }];
-  }
-  const [lower, upper] = node.halves;
-  return collectRoutes(lower, solution.lowerRouteCount).concat(
-    collectRoutes(upper, routeCount - solution.lowerRouteCount)
+  const lowerRouteCount = lowerRouteCounts[routeCount - 1]!;
+  return collectRoutes(halves.lower, lowerRouteCount).concat(
+    collectRoutes(halves.upper, routeCount - lowerRouteCount)
   );
 }
 
@@ -103,11 +107,8 @@ export function aggregateWithRouteLimit<A extends Address>(
   if (!Number.isInteger(routeLimit) || routeLimit < 1) {
     throw new RangeError(`routeLimit must be an integer of at least 1, received ${routeLimit}`);
   }
-  const root = solveNode(family, aggregateExactly(family, prefixes), routeLimit);
-  // Excess never rises with the route count, so the last solution has the least.
-  const leastExcess = root.solutions[root.solutions.length - 1]?.excessAddressCount;
-  const bestIndex = root.solutions.findIndex(
-    solution => solution.excessAddressCount === leastExcess
-  );
-  return collectRoutes(root, bestIndex + 1);
+  const root = buildTrie(family, aggregateExactly(family, prefixes), routeLimit);
+  // Excess never rises with the route count, so the last count is the least.
+  const leastExcess = root.excessCounts[root.excessCounts.length - 1]!;
+  return collectRoutes(root, root.excessCounts.indexOf(leastExcess) + 1);
 }

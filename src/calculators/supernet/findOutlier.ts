@@ -1,5 +1,5 @@
-import type { Address, AddressFamily } from '../address/addressFamily';
-import { isSamePrefix, type Prefix } from '../address/prefix';
+import type { Address } from '../address/addressFamily';
+import { getEndAddress, isSamePrefix, type Prefix } from '../address/prefix';
 import { removeNestedPrefixes } from '../address/prefixSet';
 import { findSupernet, MIN_PREFIX_COUNT, type SupernetSummary } from './summarizePrefixes';
 
@@ -11,9 +11,20 @@ export interface Outlier<A extends Address = Address> {
   widenedBitCount: number;
 }
 
+/** Only a prefix that is alone in its half of the supernet, or equals it, can widen it. */
+function findCandidates<A extends Address>(summary: SupernetSummary<A>): Prefix<A>[] {
+  const { family, supernet, disjointPrefixes } = summary;
+  if (disjointPrefixes.length === 1) {
+    return disjointPrefixes;
+  }
+  const midpoint = getEndAddress(family, { ...supernet, length: supernet.length + 1 });
+  const upperIndex = disjointPrefixes.findIndex(prefix => prefix.network >= midpoint);
+  const halves = [disjointPrefixes.slice(0, upperIndex), disjointPrefixes.slice(upperIndex)];
+  return halves.filter(half => half.length === 1).flat();
+}
+
 function measureWidening<A extends Address>(
-  family: AddressFamily<A>,
-  supernet: Prefix<A>,
+  { family, supernet }: SupernetSummary<A>,
   prefixes: readonly Prefix<A>[],
   candidate: Prefix<A>
 ): Outlier<A> | null {
@@ -23,25 +34,18 @@ function measureWidening<A extends Address>(
   }
   const remainingSupernet = findSupernet(family, removeNestedPrefixes(family, remainingPrefixes));
   const widenedBitCount = remainingSupernet.length - supernet.length;
-  return { prefix: candidate, remainingSupernet, widenedBitCount };
+  return widenedBitCount >= MIN_WIDENED_BIT_COUNT
+    ? { prefix: candidate, remainingSupernet, widenedBitCount }
+    : null;
 }
 
 /** Returns the prefix that alone widens the supernet by 4 bits or more, if there is one. */
 export function findOutlier<A extends Address>(
-  { family, supernet, disjointPrefixes }: SupernetSummary<A>,
+  summary: SupernetSummary<A>,
   prefixes: readonly Prefix<A>[]
 ): Outlier<A> | null {
-  let outlier: Outlier<A> | null = null;
-  // Only the prefixes that hold the lowest and the highest address determine the supernet.
-  for (const candidate of [
-    ...disjointPrefixes.slice(0, 1),
-    ...disjointPrefixes.slice(1).slice(-1),
-  ]) {
-    const widening = measureWidening(family, supernet, prefixes, candidate);
-    const threshold: number = outlier ? outlier.widenedBitCount + 1 : MIN_WIDENED_BIT_COUNT;
-    if (widening && widening.widenedBitCount >= threshold) {
-      outlier = widening;
-    }
-  }
-  return outlier;
+  const outliers = findCandidates(summary)
+    .flatMap(candidate => measureWidening(summary, prefixes, candidate) ?? [])
+    .sort((left, right) => right.widenedBitCount - left.widenedBitCount);
+  return outliers[0] ?? null;
 }
