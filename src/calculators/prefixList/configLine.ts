@@ -1,35 +1,85 @@
 import { createFailure, createIncompleteFailure } from '../parseResult';
+import { joinPatterns } from './joinPatterns';
 import {
   createHostOperand,
   createReading,
+  createSkippedReading,
   type LineReading,
   type LoneOperand,
+  SEVERAL_PREFIXES_MESSAGE,
 } from './lineReading';
-import { type MaskNotation, readClassfulNetwork, readOperand } from './operand';
-import { findAddressIndex, isAddressToken, splitTokens } from './tokens';
+import {
+  ALL_ZEROS,
+  inferNotation,
+  type MaskNotation,
+  readClassfulNetwork,
+  readOperand,
+} from './operand';
+import {
+  collapseWhitespace,
+  containsAddressToken,
+  containsPrefix,
+  countPrefixes,
+  findAddressIndex,
+  isAddressToken,
+  splitTokens,
+} from './tokens';
 
-const SKIP_RULES = [
-  {
-    pattern: /^(?:no|undo|delete|deactivate) [a-z]|^ip (?:-[46] )?route del/i,
-    skipReason: 'Removes configuration',
-  },
-  { pattern: /^(?:\S+[#>$] ?)?(?:sh|sho|show) [a-z]|^\S+[#>$]$|^\S*\$ /i, skipReason: 'Prompt' },
-  {
-    pattern:
-      /^(?!.*::)(?:interface|router|address-family|vrf|exit\S*|end|ipv?[46]? (?:access|prefix)-list|standard ip access list)(?: [\w/:-]+(?:\.\d+)?){0,3}$/i,
-    skipReason: 'Configuration heading',
-  },
-];
+/** A command starts with a word, a prompt, or a sequence number and a word. */
+const COMMAND_START_PATTERN = /^(?:\d+\s+)?[a-z$>[]/i;
+/** "R1(config)#", "user@host:~$", "[root@host ~]#", or the ">" of a quoted message. */
+const PROMPT_PATTERN = /^(?:\[[^\]]*\]|[\w@:~/.()-]*)[#>$] ?/;
 
-const LIST_ENTRY_PATTERN =
-  /^(?:(?:ipv?[46]? )?(?:access|prefix)-list \S+ )?(?:line \d+ )?(standard |extended )?(?:seq(?:uence)? )?(?:\d+ )?(permit|deny|remark|description) (.*)/i;
-const NETWORK_PATTERN = /^network (?=[\da-f:]*[.:])(.*)/;
+// Patterns that skip a line are lowercase only, so a label such as "Show floor" hides no prefix.
+const REMOVAL_PATTERN = joinPatterns([
+  /^(?:no|undo|delete|deactivate|inactive:) [a-z]/,
+  /^(?:sudo )?ip (?:-\w+ )?(?:route|addr|address) del/,
+]);
+const QUERY_PATTERN = joinPatterns([
+  /^(?:do |run )?(?:sh|sho|show) [a-z]/,
+  /^(?:sudo )?ip (?:-\w+ )?(?:r|ro|route) (?:show|list|get)\b/,
+]);
+const HEADING_PATTERN = joinPatterns(
+  [
+    /^(?:interface|router|route-map|address-family|vrf|exit\S*|end)(?: |$)/,
+    /^(?:ip|ipv4|ipv6|standard ip) (?:access|prefix)[- ]list /,
+  ],
+  'i'
+);
+
+const LIST_NAME = '(?:(?:ipv?[46]? )?(?:access|prefix)-list \\S+ )?';
+const ASA_LIST_TYPE = '(?:line \\d+ )?(standard |extended )?';
+const SEQUENCE_NUMBER = '(?:seq(?:uence)? )?(?:\\d+ )?';
+/** Everything before the action of an ACL or prefix-list entry. It can be empty. */
+const ENTRY_HEAD_PATTERN = new RegExp(`^${LIST_NAME}${ASA_LIST_TYPE}${SEQUENCE_NUMBER}`, 'i');
+const PERMIT_PATTERN = /^permit (?:host )?/i;
+const DENY_PATTERN = /^deny /i;
+const REMARK_PATTERN = /^(?:remark|description) /;
+const ANY_PATTERN = /^any[46]?$/i;
+
+const NETWORK_PATTERN = /^network (?=[\da-fA-F]*[.:])/;
 /** Commands whose first operand is an address with a mask or a length. */
-const MASKED_COMMAND_PATTERN =
-  /^(?:ipv?[46]? (?:route|address|summary-address)|route (?!to\b)[a-z]\S*(?= [\d.]+ [\d.]+ )|(?:aggregate|summary)-address|area \S+ range) (.*)/i;
+const MASKED_COMMAND_PATTERN = joinPatterns(
+  [
+    /^ipv?[46]? (?:route|address|summary-address) /,
+    /^(?:aggregate-address|summary-address|area \S+ range) /,
+    /^route (?!to )[a-z]\S* (?=[\d.]+ [\d.]+ )/, // ASA: an interface name comes first
+  ],
+  'i'
+);
+const MASK_KEYWORD_PATTERN = /^(?:mask|wildcard|bits)$/i;
 
-function splitArguments(text: string): string[] {
-  return splitTokens(text).filter(token => !/^(?:mask|wildcard|bits)$/i.test(token));
+/** Returns the tokens after `keywordPattern`, or null when `command` does not match it. */
+function matchArguments(command: string, keywordPattern: RegExp): string[] | null {
+  return keywordPattern.test(command)
+    ? splitTokens(command.replace(keywordPattern, '')).filter(
+        token => !MASK_KEYWORD_PATTERN.test(token)
+      )
+    : null;
+}
+
+function requireLength(): LineReading {
+  return createIncompleteFailure('Add a prefix length or a mask');
 }
 
 /** Reads the first operand only: what follows it is a next hop, an area or an option. */
@@ -38,28 +88,25 @@ function readFirstOperand(
   notation: MaskNotation,
   readLoneAddress: (operand: LoneOperand) => LineReading
 ): LineReading {
-  const index = findAddressIndex(tokens);
-  if (index < 0) {
-    return createFailure('No address in this command');
-  }
-  const match = readOperand(tokens, index, notation);
+  const match = readOperand(tokens, findAddressIndex(tokens), notation);
   if (!match.isValid) {
     return match;
   }
-  const { operand } = match.value;
+  const { operand, nextIndex } = match.value;
+  if (containsPrefix(tokens.slice(nextIndex))) {
+    return createFailure(SEVERAL_PREFIXES_MESSAGE);
+  }
   return operand.kind === 'lone' ? readLoneAddress(operand) : createReading(operand);
 }
 
-function readPermitEntry(argumentText: string, notation: MaskNotation): LineReading {
-  const tokens = splitArguments(argumentText.replace(/^host /i, ''));
-  if (/^any[46]?$/i.test(tokens[0] ?? '')) {
+function readPermitEntry(tokens: readonly string[], notation: MaskNotation): LineReading {
+  if (ANY_PATTERN.test(tokens[0] ?? '')) {
     return createFailure('"any" matches every address. Remove the line or write a prefix');
   }
-  const match = isAddressToken(tokens, 0) ? readOperand(tokens, 0, notation) : null;
+  // A standard entry is an address and at most a mask.
   const hasDestination =
-    match?.isValid &&
-    (findAddressIndex(tokens, match.value.nextIndex) >= 0 || tokens.includes('any'));
-  if (!match || hasDestination) {
+    containsAddressToken(tokens.slice(2)) || tokens.some(token => ANY_PATTERN.test(token));
+  if (!isAddressToken(tokens, 0) || hasDestination) {
     return createFailure(
       'An extended ACL entry has a source and a destination. List the one you need'
     );
@@ -67,44 +114,65 @@ function readPermitEntry(argumentText: string, notation: MaskNotation): LineRead
   return readFirstOperand(tokens, notation, operand => createReading(createHostOperand(operand)));
 }
 
-function readNetworkStatement(argumentText: string): LineReading {
-  const tokens = splitArguments(argumentText);
-  if (/\bmask\b/i.test(argumentText)) {
+function readListEntry(command: string): LineReading | null {
+  const [head = '', asaListType] = ENTRY_HEAD_PATTERN.exec(command) ?? [];
+  const entry = command.slice(head.length);
+  if (DENY_PATTERN.test(entry)) {
+    return createSkippedReading('Deny entry');
+  }
+  if (REMARK_PATTERN.test(entry)) {
+    return createSkippedReading('Comment');
+  }
+  const tokens = matchArguments(entry, PERMIT_PATTERN);
+  return tokens && readPermitEntry(tokens, asaListType ? 'mask' : 'wildcard');
+}
+
+function readNetworkStatement(command: string): LineReading | null {
+  const tokens = matchArguments(command, NETWORK_PATTERN);
+  if (!tokens || !isAddressToken(tokens, 0)) {
+    return null;
+  }
+  if (command.includes(' mask')) {
     return readFirstOperand(tokens, 'mask', requireLength);
   }
   // OSPF and EIGRP take a wildcard here; DHCP pools and ASA take a mask.
-  const isMask =
-    /^(?:25[245]|24[08]|224|192|128)\./.test(tokens[1] ?? '') && tokens[0] !== '0.0.0.0';
-  const hasTrailingNumber = /^\d+$/.test(tokens[1] ?? '');
-  const readLoneAddress = hasTrailingNumber ? requireLength : readClassfulNetwork;
-  return readFirstOperand(tokens, isMask ? 'mask' : 'wildcard', readLoneAddress);
+  const [address, argument = ''] = tokens;
+  const notation = address === ALL_ZEROS ? 'either' : inferNotation(argument);
+  // A number after the address may be a length, so the network is not classful.
+  const readLoneAddress = /^\d/.test(argument) ? requireLength : readClassfulNetwork;
+  return readFirstOperand(tokens, notation, readLoneAddress);
 }
 
-function requireLength(): LineReading {
-  return createIncompleteFailure('Add a prefix length or a mask');
-}
-
-/** Reads a configuration command. Returns null when `line` is not one. */
-export function readConfigLine(line: string): LineReading | null {
-  const command = line.replace(/\s+/g, ' ');
-  const listEntry = LIST_ENTRY_PATTERN.exec(command);
-  if (listEntry) {
-    const [, asaListType, action = '', argumentText = ''] = listEntry;
-    if (action.toLowerCase() === 'permit') {
-      return readPermitEntry(argumentText, asaListType ? 'mask' : 'wildcard');
-    }
-    return { skipReason: action.toLowerCase() === 'deny' ? 'Deny entry' : 'Comment' };
-  }
-  const networkArguments = NETWORK_PATTERN.exec(command)?.[1];
-  if (networkArguments) {
-    return readNetworkStatement(networkArguments);
-  }
-  const skipRule = SKIP_RULES.find(({ pattern }) => pattern.test(command));
-  if (skipRule) {
-    return { skipReason: skipRule.skipReason };
-  }
-  const maskedArguments = MASKED_COMMAND_PATTERN.exec(command)?.[1];
-  return maskedArguments && findAddressIndex(splitArguments(maskedArguments)) >= 0
-    ? readFirstOperand(splitArguments(maskedArguments), 'mask', requireLength)
+function readMaskedCommand(command: string): LineReading | null {
+  const tokens = matchArguments(command, MASKED_COMMAND_PATTERN);
+  return tokens && containsAddressToken(tokens)
+    ? readFirstOperand(tokens, 'mask', requireLength)
     : null;
+}
+
+/** Reads a configuration command or a prompt. Returns null when `line` is neither. */
+export function readConfigLine(line: string): LineReading | null {
+  if (!COMMAND_START_PATTERN.test(line)) {
+    return null;
+  }
+  const hasPrompt = PROMPT_PATTERN.test(line);
+  const command = collapseWhitespace(line).replace(PROMPT_PATTERN, '');
+  if (REMOVAL_PATTERN.test(command)) {
+    return createSkippedReading('Removes configuration');
+  }
+  if (QUERY_PATTERN.test(command)) {
+    // With its line breaks lost, the output is on the command's line.
+    return countPrefixes(splitTokens(command)) > 1
+      ? createFailure(SEVERAL_PREFIXES_MESSAGE)
+      : createSkippedReading('Prompt');
+  }
+  const reading =
+    readListEntry(command) ?? readNetworkStatement(command) ?? readMaskedCommand(command);
+  if (reading || containsAddressToken(splitTokens(command))) {
+    return reading;
+  }
+  if (HEADING_PATTERN.test(command)) {
+    return createSkippedReading('Configuration heading');
+  }
+  return hasPrompt ? createSkippedReading('Prompt') : null;
 }

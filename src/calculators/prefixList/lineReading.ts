@@ -1,6 +1,9 @@
 import type { Address, AddressFamily } from '../address/addressFamily';
 import { createSuccess, type ParseResult } from '../parseResult';
 
+export const SEVERAL_PREFIXES_MESSAGE =
+  'This line has more than one prefix. Put each on its own line';
+
 interface OperandBase {
   family: AddressFamily;
   /** As written: host bits may be set. */
@@ -45,4 +48,8 @@ export function createHostOperand(operand: OperandBase): PrefixOperand {
 
 export function createReading(operand: ResolvedOperand): LineReading {
   return createSuccess([operand]);
+}
+
+export function createSkippedReading(skipReason: string): SkippedReading {
+  return { skipReason };
 }

@@ -1,22 +1,25 @@
 import { formatMask, formatWildcard } from '../address/ipv4Mask';
 import { containsAddress, createPrefix } from '../address/prefix';
 import { createFailure, createIncompleteFailure, createSuccess } from '../parseResult';
+import { joinPatterns } from './joinPatterns';
+import { checkLabel, countLabelTokens, isConnectiveWord } from './label';
 import {
   createHostOperand,
+  createSkippedReading,
   type LineReading,
+  type LoneOperand,
   type Operand,
   type PrefixOperand,
   type ResolvedOperand,
 } from './lineReading';
-import { isMaskLike, type MaskNotation, readOperand } from './operand';
-import { isAddressToken, splitTokens } from './tokens';
+import { isCertainMask, readOperand } from './operand';
+import { containsAddressToken, isAddressToken, isMaskLike, splitTokens } from './tokens';
 
-const LIST_MARKER_PATTERN = /^(?:[-+]\s*|\d+[.)]\s+)/;
-const MASK_LABEL_PATTERN = /\b(?:subnet |net)?mask\b:?|\bwildcard(?: bits)?\b:?/gi;
-const NEXT_HOP_WORD_PATTERN = /^(?:via|next-?hop|gw|gateway):?$/i;
-const NEGATION_WORD_PATTERN = /^(?:deny|except|exclud(?:e|ed|ing)|not|minus|without)$/i;
-const CONNECTIVE_WORD_PATTERN = /^(?:and|hosts?:?)$/i;
-const RANGE_WORD_PATTERN = /^(?:-|to|through|thru|\.{2,3}|…)$/i;
+const LIST_MARKER_PATTERN = /^(?:[-+]|\d+[.)]\s)/;
+const MASK_LABEL_PATTERN = /\b(?:subnet mask|netmask|mask|wildcard(?: bits| mask)?)\b:?/;
+const DECORATION_PATTERN = joinPatterns([LIST_MARKER_PATTERN, MASK_LABEL_PATTERN], 'gi');
+const PUNCTUATION_ONLY_PATTERN = /^[\s!-/:-@[-`{-~]*$/;
+const PARTIAL_ADDRESS_PATTERN = /^[\d.:]+$/;
 
 function isInsidePrefix(operand: Operand, { family, address, length }: PrefixOperand): boolean {
   const prefix = createPrefix(family, address, length);
@@ -28,13 +31,40 @@ function isInsidePrefix(operand: Operand, { family, address, length }: PrefixOpe
   );
 }
 
-/** A spreadsheet row often repeats its prefix length as a mask or wildcard column. */
-function isRepeatedMask(token: string, previous: Operand | undefined): boolean {
-  return (
-    previous?.kind === 'prefix' &&
+/** Counts the tokens at `index` that repeat the length of `previous` as "/24", mask or wildcard. */
+function countRepeatedLengthTokens(
+  tokens: readonly string[],
+  index: number,
+  previous: Operand | undefined
+): number {
+  if (previous?.kind !== 'prefix') {
+    return 0;
+  }
+  const token = tokens[index] ?? '';
+  if (token === '/') {
+    return tokens[index + 1] === String(previous.length) ? 2 : 0;
+  }
+  const isRepeated =
     previous.family.name === 'IPv4' &&
-    (token === formatMask(previous.length) || token === formatWildcard(previous.length))
-  );
+    (token === formatMask(previous.length) || token === formatWildcard(previous.length));
+  return isRepeated && (tokens[index + 1] !== '/' || isCertainMask(token)) ? 1 : 0;
+}
+
+/** Returns the failure when `operand` is not certain to be a host. */
+function checkHost(operand: LoneOperand, hasPrefix: boolean, hasLabel: boolean) {
+  const address = operand.family.format(operand.address);
+  const hostSuffix = `/${operand.family.bitCount}`;
+  if (isMaskLike(address)) {
+    return createFailure(`${address} looks like a mask, but fits no address on this line`);
+  }
+  if (hasPrefix) {
+    return createIncompleteFailure(
+      `${address} could be a host or a next hop. Add ${hostSuffix} or remove it`
+    );
+  }
+  return hasLabel
+    ? createFailure(`${address} has no prefix length. Add one, or ${hostSuffix} for a host`)
+    : null;
 }
 
 /**
@@ -43,8 +73,7 @@ function isRepeatedMask(token: string, previous: Operand | undefined): boolean {
  */
 function resolveOperands(operands: readonly Operand[], hasLabel: boolean): LineReading {
   const resolvedOperands: ResolvedOperand[] = [];
-  const firstPrefix = operands.find(operand => operand.kind === 'prefix');
-  let nearestPrefix = firstPrefix;
+  let nearestPrefix = operands.find(operand => operand.kind === 'prefix');
   for (const operand of operands) {
     if (operand.kind === 'prefix') {
       nearestPrefix = operand;
@@ -55,70 +84,59 @@ function resolveOperands(operands: readonly Operand[], hasLabel: boolean): LineR
       resolvedOperands.push(operand);
       continue;
     }
-    const address = operand.family.format(operand.address);
-    const hostSuffix = `/${operand.family.bitCount}`;
-    if (isMaskLike(address)) {
-      return createFailure(`${address} looks like a mask, but fits no address on this line`);
-    }
-    if (firstPrefix) {
-      return createIncompleteFailure(
-        `${address} could be a host or a next hop. Add ${hostSuffix} or remove it`
-      );
-    }
-    if (hasLabel) {
-      return createFailure(`${address} has no prefix length. Add one, or ${hostSuffix} for a host`);
+    const failure = checkHost(operand, nearestPrefix !== undefined, hasLabel);
+    if (failure) {
+      return failure;
     }
     resolvedOperands.push(createHostOperand(operand));
   }
   return createSuccess(resolvedOperands);
 }
 
-/** Reads every prefix, range and host in `tokens`. Other tokens are labels. */
-export function readListTokens(tokens: readonly string[], notation: MaskNotation): LineReading {
+function readLineWithoutOperands(line: string, tokens: readonly string[]): LineReading {
+  if (PARTIAL_ADDRESS_PATTERN.test(line)) {
+    return createIncompleteFailure('Not a complete address');
+  }
+  if (PUNCTUATION_ONLY_PATTERN.test(line)) {
+    return createSkippedReading('Punctuation only');
+  }
+  return containsAddressToken(tokens)
+    ? createFailure('This address is a next hop. Add its destination')
+    : createFailure('No address on this line');
+}
+
+/** Reads a line of a plain list, a spreadsheet or a JSON array. Other words on it are labels. */
+export function readListLine(line: string): LineReading {
+  const tokens = splitTokens(line.replace(DECORATION_PATTERN, ' '));
   const operands: Operand[] = [];
+  let previous: Operand | undefined;
   let hasLabel = false;
+  let operandEndIndex = -1;
   let index = 0;
   while (index < tokens.length) {
-    const token = tokens[index] ?? '';
-    const previous = operands[operands.length - 1];
-    if (!isAddressToken(tokens, index)) {
-      const isBeforeAddress = isAddressToken(tokens, index + 1);
-      if (NEGATION_WORD_PATTERN.test(token)) {
-        return createFailure(`"${token}" makes this line ambiguous. List only what to include`);
-      }
-      if (previous && isBeforeAddress && RANGE_WORD_PATTERN.test(token)) {
-        return createFailure('Write a range as first address - last address, with no lengths');
-      }
-      hasLabel ||= !CONNECTIVE_WORD_PATTERN.test(token);
-      index +=
-        isBeforeAddress && tokens[index + 2] !== '/' && NEXT_HOP_WORD_PATTERN.test(token) ? 2 : 1;
-    } else if (tokens[index + 1] !== '/' && isRepeatedMask(token, previous)) {
-      index++;
-    } else {
-      const match = readOperand(tokens, index, notation);
+    const repeatedTokenCount = countRepeatedLengthTokens(tokens, index, previous);
+    if (repeatedTokenCount > 0) {
+      index += repeatedTokenCount;
+      operandEndIndex = index;
+    } else if (isAddressToken(tokens, index)) {
+      const match = readOperand(tokens, index, 'either');
       if (!match.isValid) {
         return match;
       }
-      operands.push(match.value.operand);
+      previous = match.value.operand;
+      operands.push(previous);
       index = match.value.nextIndex;
-      if (tokens[index] === '/' && !isAddressToken(tokens, index + 1)) {
-        return createFailure('A prefix has one length');
+      operandEndIndex = index;
+    } else {
+      const failure = checkLabel(tokens, index, operandEndIndex);
+      if (failure) {
+        return failure;
       }
+      hasLabel ||= !isConnectiveWord(tokens[index] ?? '');
+      index += countLabelTokens(tokens, index);
     }
   }
   return operands.length > 0
     ? resolveOperands(operands, hasLabel)
-    : createFailure('No address on this line');
-}
-
-/** Reads a line of a plain list, a spreadsheet or a JSON array. */
-export function readListLine(line: string): LineReading {
-  if (/^[\d.:]+$/.test(line) && !isAddressToken([line], 0)) {
-    return createIncompleteFailure('Not a complete address');
-  }
-  if (!/[^\s!-/:-@[-`{-~]|::/.test(line)) {
-    return { skipReason: 'Punctuation only' };
-  }
-  const text = line.replace(LIST_MARKER_PATTERN, '').replace(MASK_LABEL_PATTERN, ' ');
-  return readListTokens(splitTokens(text), 'either');
+    : readLineWithoutOperands(line, tokens);
 }

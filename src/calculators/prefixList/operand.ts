@@ -1,4 +1,3 @@
-import type { Address, AddressFamily } from '../address/addressFamily';
 import { ipv4 } from '../address/ipv4';
 import { getClassfulLength } from '../address/ipv4Class';
 import { parseMask, parseWildcard } from '../address/ipv4Mask';
@@ -16,58 +15,85 @@ import {
   type LoneOperand,
   type Operand,
 } from './lineReading';
-import { getTokenFamily, isAddressToken } from './tokens';
+import { getTokenFamily, isAddressToken, isMaskLike } from './tokens';
 
 /** How the dotted value after an address is written. */
 export type MaskNotation = 'mask' | 'wildcard' | 'either';
 
 interface OperandMatch {
   operand: Operand;
+  /** The index of the first token after the operand. */
   nextIndex: number;
 }
 
-const ALL_ZEROS = '0.0.0.0';
-const ALL_ONES = '255.255.255.255';
+export const ALL_ZEROS = '0.0.0.0';
+export const ALL_ONES = '255.255.255.255';
 
-/** True for a dotted value in 0.0.0.0/8 or 240.0.0.0/4, where no host or network lives. */
-export function isMaskLike(token: string): boolean {
-  return /^(?:0|24\d|25[0-5])\.\d+\./.test(token);
+/** A mask starts with a one bit and a wildcard with a zero bit, /0 and /32 aside. */
+export function inferNotation(dottedText: string): MaskNotation {
+  return Number.parseInt(dottedText, 10) >= 128 ? 'mask' : 'wildcard';
 }
 
-function parseDottedLength(address: Address, text: string, notation: MaskNotation) {
-  if (notation === 'mask') {
-    return parseMask(text);
-  }
-  if (address === 0 && (text === ALL_ZEROS || text === ALL_ONES)) {
+/** True for a value that is a mask even when a slash follows it, as in "255.255.255.0 (/24)". */
+export function isCertainMask(token: string): boolean {
+  return token.startsWith('255.') && token !== ALL_ONES;
+}
+
+export function hasHostBits({ family, address }: Operand, length: number): boolean {
+  return family.clearHostBits(address, length) !== address;
+}
+
+function parseDottedLength(
+  { address }: LoneOperand,
+  text: string,
+  notation: MaskNotation
+): ParseResult<number> {
+  if (notation === 'either' && address === 0 && (text === ALL_ZEROS || text === ALL_ONES)) {
     return createSuccess(0);
   }
-  if (notation === 'wildcard') {
-    return text === ALL_ONES
-      ? createFailure(`${ALL_ONES} could be a mask or a wildcard. Write /32 or /0`)
-      : parseWildcard(text);
+  const isAmbiguous =
+    (notation === 'either' && text === ALL_ZEROS) ||
+    (notation === 'wildcard' && text === ALL_ONES && address !== 0);
+  if (isAmbiguous) {
+    return createFailure(`${text} could be a mask or a wildcard. Write /0 or /32`);
   }
-  if (text === ALL_ZEROS) {
-    return createFailure(`${ALL_ZEROS} could be a mask or a wildcard. Write /0 or /32`);
-  }
-  return Number.parseInt(text, 10) < 128 ? parseWildcard(text) : parseMask(text);
+  const resolvedNotation = notation === 'either' ? inferNotation(text) : notation;
+  return resolvedNotation === 'mask' ? parseMask(text) : parseWildcard(text);
 }
 
-/** In a list, a value such as 224.0.0.0 is both a valid mask and a valid address. */
-function isAddressOrMask(token: string): boolean {
-  return !isMaskLike(token) && (parseMask(token).isValid || parseWildcard(token).isValid);
+function parseLength(start: LoneOperand, text: string, notation: MaskNotation) {
+  return start.family === ipv4 && text.includes('.')
+    ? parseDottedLength(start, text, notation)
+    : parsePrefixLength(start.family, text);
 }
 
-function readRangeEnd(family: AddressFamily, address: Address, text: string): ParseResult<Operand> {
-  const lastAddress = family.parse(text);
-  if (!lastAddress.isValid) {
-    return { ...lastAddress, message: `End of the range: ${lastAddress.message}` };
+function matchPrefix(
+  start: LoneOperand,
+  length: ParseResult<number>,
+  nextIndex: number
+): ParseResult<OperandMatch> {
+  return length.isValid
+    ? createSuccess({ operand: createPrefixOperand(start, length.value), nextIndex })
+    : length;
+}
+
+function matchRange(
+  start: LoneOperand,
+  endText: string,
+  nextIndex: number
+): ParseResult<OperandMatch> {
+  const end = start.family.parse(endText);
+  if (!end.isValid) {
+    return { ...end, message: `End of the range: ${end.message}` };
   }
-  if (text.startsWith('255.') && text !== ALL_ONES) {
-    return createFailure(`${text} could be a mask or the end of a range. Remove the dash`);
+  // A range to the last address, such as 224.0.0.0 - 255.255.255.255, starts on a /8 boundary.
+  if (isCertainMask(endText) || (endText === ALL_ONES && hasHostBits(start, 8))) {
+    return createFailure(`${endText} could be a mask or the end of a range. Remove the dash`);
   }
-  return lastAddress.value < address
-    ? createIncompleteFailure('The range ends before it starts')
-    : createSuccess({ kind: 'range', family, address, lastAddress: lastAddress.value });
+  if (end.value < start.address) {
+    return createIncompleteFailure('The range ends before it starts');
+  }
+  return createSuccess({ operand: { ...start, kind: 'range', lastAddress: end.value }, nextIndex });
 }
 
 /** Reads the address at `tokens[index]` with the length, mask or range end that follows it. */
@@ -78,49 +104,46 @@ export function readOperand(
 ): ParseResult<OperandMatch> {
   const token = tokens[index] ?? '';
   const family = getTokenFamily(token);
-  const parsedAddress = family.parse(token);
-  if (!parsedAddress.isValid) {
-    return index === tokens.length - 1 ? parsedAddress : createFailure(parsedAddress.message);
+  const address = family.parse(token);
+  if (!address.isValid) {
+    // Only the last token can be completed by typing on.
+    return index === tokens.length - 1 ? address : createFailure(address.message);
   }
-  const address = parsedAddress.value;
-  const lone: LoneOperand = { kind: 'lone', family, address };
-  const matchLength = (length: ParseResult<number>, nextIndex: number) =>
-    length.isValid
-      ? createSuccess({ operand: createPrefixOperand(lone, length.value), nextIndex })
-      : length;
-
+  const start: LoneOperand = { kind: 'lone', family, address: address.value };
   const second = tokens[index + 1] ?? '';
   const third = tokens[index + 2] ?? '';
   if (second === '/') {
-    const isDotted = family === ipv4 && third.includes('.');
-    const length = isDotted
-      ? parseDottedLength(address, third, notation)
-      : parsePrefixLength(family, third);
-    return matchLength(length, index + 3);
+    return matchPrefix(start, parseLength(start, third, notation), index + 3);
   }
   if (second === '-' || (second === 'to' && isAddressToken(tokens, index + 2))) {
-    const range = readRangeEnd(family, address, third);
-    return range.isValid ? createSuccess({ operand: range.value, nextIndex: index + 3 }) : range;
+    return matchRange(start, third, index + 3);
   }
-  if (family === ipv4 && isAddressToken(tokens, index + 1) && third !== '/') {
+  const canBeMask = isAddressToken(tokens, index + 1) && (third !== '/' || isCertainMask(second));
+  if (family === ipv4 && canBeMask) {
     if (notation !== 'either' || isMaskLike(second)) {
-      return matchLength(parseDottedLength(address, second, notation), index + 2);
+      return matchPrefix(start, parseDottedLength(start, second, notation), index + 2);
     }
-    if (isAddressOrMask(second)) {
+    // A value such as 224.0.0.0 is both a valid mask and a valid address.
+    if (parseMask(second).isValid || parseWildcard(second).isValid) {
       return createFailure(`${second} could be an address or a mask. Write a prefix length`);
     }
   }
-  return createSuccess({ operand: lone, nextIndex: index + 1 });
+  return createSuccess({ operand: start, nextIndex: index + 1 });
+}
+
+/** Returns the classful length of `operand`, or null when it is not a classful network. */
+export function getClassfulNetworkLength(operand: LoneOperand): number | null {
+  if (typeof operand.address !== 'number') {
+    return null;
+  }
+  const length = operand.address === 0 ? 0 : getClassfulLength(operand.address);
+  return length === null || hasHostBits(operand, length) ? null : length;
 }
 
 /** Gives a lone address its classful length, as `network` and a BGP table do. */
 export function readClassfulNetwork(operand: LoneOperand): LineReading {
-  const { address } = operand;
-  if (typeof address === 'number') {
-    const length = address === 0 ? 0 : getClassfulLength(address);
-    if (length !== null && ipv4.clearHostBits(address, length) === address) {
-      return createReading(createPrefixOperand(operand, length));
-    }
-  }
-  return createIncompleteFailure('Not a classful network. Add a prefix length or a mask');
+  const length = getClassfulNetworkLength(operand);
+  return length === null
+    ? createIncompleteFailure('Not a classful network. Add a prefix length or a mask')
+    : createReading(createPrefixOperand(operand, length));
 }

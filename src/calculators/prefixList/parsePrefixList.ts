@@ -5,10 +5,8 @@ import { convertRangeToPrefixes } from '../address/prefixSet';
 import { normalizeText } from '../normalizeText';
 import { groupDigits } from '../numbers';
 import { createFailure, createSuccess, type ParseFailure, type ParseResult } from '../parseResult';
-import { readConfigLine } from './configLine';
-import type { LineReading, ResolvedOperand } from './lineReading';
-import { readListLine } from './listLine';
-import { createTableReader, detectTableKind } from './routeTable';
+import { createLineReader } from './lineReader';
+import type { ResolvedOperand } from './lineReading';
 
 export const MAX_CHARACTER_COUNT = 500_000;
 /** Bounds memory use. Only ranges can expand to this many within `MAX_CHARACTER_COUNT`. */
@@ -43,16 +41,10 @@ export interface PrefixList {
   skippedLines: SkippedLine[];
 }
 
-const COMMENT_PATTERN = /(?:^|\s)(?:[#!]|\/\/).*/;
-/** A command starts with a word, or with a sequence number and a word. */
-const COMMAND_START_PATTERN = /^(?:\d+\s+)?[a-z$[]/i;
+const LINE_BREAK_PATTERN = /\r\n?|\n/;
 
-function readLine(line: string, readUnlabeledLine: (line: string) => LineReading): LineReading {
-  const text = line.replace(COMMENT_PATTERN, '');
-  if (text === '') {
-    return { skipReason: 'Comment' };
-  }
-  return (COMMAND_START_PATTERN.test(text) && readConfigLine(text)) || readUnlabeledLine(text);
+function describeFamilyMismatch(lineFamily: AddressFamily, listFamily: AddressFamily): string {
+  return `${lineFamily.name} in an ${listFamily.name} list. Summarize each family on its own`;
 }
 
 function appendEntries(entries: PrefixEntry[], operand: ResolvedOperand, lineNumber: number) {
@@ -75,22 +67,22 @@ export function parsePrefixList(inputText: string): ParseResult<PrefixList> {
         `The limit is ${groupDigits(MAX_CHARACTER_COUNT)}.`
     );
   }
-  const normalizedText = normalizeText(inputText);
-  const tableKind = detectTableKind(normalizedText);
-  const readUnlabeledLine = tableKind ? createTableReader(tableKind, normalizedText) : readListLine;
+  const lines = normalizeText(inputText)
+    .split(LINE_BREAK_PATTERN)
+    .map(line => line.trim());
+  const { isRouteTable, readLine } = createLineReader(lines);
 
   const entries: PrefixEntry[] = [];
   const invalidLines: InvalidLine[] = [];
   const skippedLines: SkippedLine[] = [];
   let family: AddressFamily | undefined;
   let lineNumber = 0;
-  for (const line of normalizedText.split(/\r\n?|\n/)) {
+  for (const text of lines) {
     lineNumber++;
-    const text = line.trim();
     if (text === '') {
       continue;
     }
-    const reading = readLine(text, readUnlabeledLine);
+    const reading = readLine(text);
     if ('skipReason' in reading) {
       skippedLines.push({ lineNumber, text, skipReason: reading.skipReason });
       continue;
@@ -102,7 +94,7 @@ export function parsePrefixList(inputText: string): ParseResult<PrefixList> {
     const listFamily = family ?? reading.value[0]?.family ?? ipv4;
     const foreignOperand = reading.value.find(operand => operand.family !== listFamily);
     if (foreignOperand) {
-      const message = `${foreignOperand.family.name} in an ${listFamily.name} list. Summarize each family on its own`;
+      const message = describeFamilyMismatch(foreignOperand.family, listFamily);
       invalidLines.push({ lineNumber, text, failure: createFailure(message) });
       continue;
     }
@@ -116,7 +108,6 @@ export function parsePrefixList(inputText: string): ParseResult<PrefixList> {
       }
     }
   }
-  const isRouteTable = tableKind !== null;
   return createSuccess({
     family: family ?? ipv4,
     isRouteTable,

@@ -1,147 +1,160 @@
-import type { AddressFamily } from '../address/addressFamily';
 import { ipv4 } from '../address/ipv4';
 import { getClassfulLength } from '../address/ipv4Class';
 import { ipv6 } from '../address/ipv6';
 import { createFailure } from '../parseResult';
+import { readLoneBgpAddress, separateBgpStatus } from './bgpRow';
+import { joinPatterns } from './joinPatterns';
 import {
-  createHostOperand,
   createPrefixOperand,
   createReading,
+  createSkippedReading,
   type LineReading,
   type LoneOperand,
   type PrefixOperand,
+  SEVERAL_PREFIXES_MESSAGE,
 } from './lineReading';
-import { readListTokens } from './listLine';
-import { readClassfulNetwork, readOperand } from './operand';
-import { findAddressIndex, isAddressToken, splitTokens } from './tokens';
+import { readLinuxRow } from './linuxRow';
+import { hasHostBits, readOperand } from './operand';
+import {
+  AMBIGUOUS_ADDRESS_MESSAGE,
+  readDestination,
+  TRUNCATED_ROW_MESSAGE,
+} from './tableDestination';
+import { DETAIL_START_PATTERN, EVPN_ROUTE_PATTERN, type TableKind } from './tableKind';
+import {
+  collapseWhitespace,
+  containsAddressToken,
+  containsPrefix,
+  countPrefixes,
+  findAddressIndex,
+  splitTokens,
+} from './tokens';
 
-export type TableKind = 'router' | 'bgp' | 'iproute' | 'netstat';
-
-const TABLE_PATTERNS: readonly (readonly [TableKind, RegExp])[] = [
+/** Everything from the distance or the next hop onward. */
+const NEXT_HOP_PATTERN = joinPatterns([
+  /\[[\w-]+\/\d.*/, // Distance and metric, or protocol and preference
+  /\b(?:via|[Nn]ext[ -]?hop)\b.*/,
+  /^(?:> ?)?to .*|(?:^| )>\d.*/, // Junos
+]);
+const ROUTER_ROW_PATTERN = /\[\d+\/\d+\]|is directly connected,/;
+const SUBNETTED_HEADER_PATTERN = /is (?:variably )?subnetted|known subnets/;
+/** Lines that quote an address that is not a destination. */
+const HEADING_PATTERN = joinPatterns(
   [
-    'bgp',
-    /Network[ \t]+Next ?Hop[ \t]+Metric|^[ \t]*[VIN]?[*rsdh] ?[>a-z ].*\d[ \t]+[ie?][ \t]*$/m,
+    /gateway (?:of last resort|is)|router[ -]?id|route distinguisher|^aggregator/,
+    /\b(?:peer|neighbor) \S+(?: routes| in VRF|$)/,
   ],
-  [
-    'router',
-    /\[\d+\/\d+\](?:,| via|[ \t]*$)|\[[A-Za-z][\w-]*\/\d|is (?:directly connected|(?:variably )?subnetted)|ubest\/mbest/m,
-  ],
-  ['netstat', /Destination[ \t]+Gateway[ \t]+Genmask/],
-  ['iproute', /^[ \t]*(?:[a-z]+ )?(?:default|[\da-f]*[.:]\S*) (?:via \S+ )?dev \S/m],
-];
+  'i'
+);
+/** Lines that quote one prefix that is not a destination. */
+const QUOTED_PREFIX_PATTERN = joinPatterns([
+  SUBNETTED_HEADER_PATTERN,
+  /^KRT |Originating RIB|path from /, // A detailed entry refers to other routes
+]);
+const DETAIL_END_PATTERN = /^Network Next/;
+/** A route distinguisher joined to an IPv4 prefix, or after a prefix. */
+const ROUTE_DISTINGUISHER_PATTERN = /(?:^| )[\d.]+:\d+:(?=\d+\.\d)|, Route Distinguisher.*/;
+/** The start of "is subnetted" or "is variably subnetted". */
+const TRUNCATED_HEADER_PATTERN = /\/\d+ is(?: s\w*| v\w*(?: s\w*)?)?$/;
+const ROUTE_CODE_PATTERN = /^[a-z][a-z\d%+]{0,2}$|^[#%+?]$/i;
+const FIRST_ADDRESS_PATTERN = /::|\d\.\d+\.\d/;
 
-/** Everything from the distance, next hop or interface onward. */
-const NEXT_HOP_PATTERN =
-  /(?:\[[\w-]+\/\d|\b(?:via|is directly|is a summary|ubest|dev|proto|metric|nexthop)\b|^[>\s]*to\b).*/;
-const PAGER_PATTERN = /<?-{2,3} ?\(?more(?: \d+%)?\)? ?-{2,3}>?/i;
-const LOCAL_ROUTE_PATTERN = /^(?:local|broadcast|multicast|anycast) /;
-const ROUTE_TYPE_PATTERN = /^(?:unicast|unreachable|blackhole|prohibit|throw) /;
-/** BGP status letters that touch the network, as in "*>i10.2.0.0/16". */
-const JOINED_STATUS_PATTERN = /^([^\d:]*[*>=| ])?[a-z]{1,3}(?=\d+\.\d|[\dA-Fa-f]{4}:|::)/;
-
-const NO_DESTINATION = { skipReason: 'No destination' };
-
-export function detectTableKind(text: string): TableKind | null {
-  return TABLE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+/** What earlier lines say about the next one. */
+interface TableState {
+  kind: TableKind;
+  /** From a header such as "172.16.0.0/24 is subnetted", under which IOS omits each length. */
+  subnettedHeader: PrefixOperand | null;
+  /** Below a line such as "Routing entry for 10.1.0.0/24", lone addresses are attributes. */
+  isInsideDetail: boolean;
 }
 
-function extractDestinationTokens(line: string, kind: TableKind): string[] {
-  const head = line.replace(NEXT_HOP_PATTERN, '').replace(ROUTE_TYPE_PATTERN, '');
-  if (kind === 'netstat') {
-    return splitTokens(head.replace(/^(\S+)\s+\S+\s+(\S+)\s+[U!].*/, '$1 $2'));
-  }
-  return splitTokens(kind === 'bgp' ? head.replace(JOINED_STATUS_PATTERN, '$1 ') : head);
+function readSubnettedHeader(line: string): PrefixOperand | null {
+  const tokens = splitTokens(line);
+  const match = readOperand(tokens, findAddressIndex(tokens), 'mask');
+  const operand = match.isValid && !line.includes('variably') ? match.value.operand : null;
+  return operand?.kind === 'prefix' ? operand : null;
 }
 
-/** A BGP row has no word before its next hop, which is the first later address with no length. */
-function removeBgpAttributes(tokens: readonly string[]): readonly string[] {
-  const nextHopIndex = tokens.findIndex(
-    (token, index) =>
-      index > 0 && (token === '-' || isAddressToken(tokens, index)) && tokens[index + 1] !== '/'
-  );
-  return nextHopIndex < 0 ? tokens : tokens.slice(0, nextHopIndex);
-}
-
-/** IOS omits the length of each route under a header such as "172.16.0.0/24 is subnetted". */
+/** A header covers the subnets of its own classful network. */
 function inheritLength(operand: LoneOperand, header: PrefixOperand | null): LineReading {
   if (header && typeof header.address === 'number' && typeof operand.address === 'number') {
     const classfulLength = getClassfulLength(header.address) ?? header.length;
-    if (ipv4.countCommonBits(header.address, operand.address) >= classfulLength) {
+    const isCovered = ipv4.countCommonBits(header.address, operand.address) >= classfulLength;
+    if (isCovered && !hasHostBits(operand, header.length)) {
       return createReading(createPrefixOperand(operand, header.length));
     }
   }
   return createFailure('No prefix length. Add one, or paste its "is subnetted" line too');
 }
 
-function readSubnettedHeader(line: string): PrefixOperand | null {
-  const match = line.includes('variably') ? null : readOperand(splitTokens(line), 0, 'mask');
-  return match?.isValid && match.value.operand.kind === 'prefix' ? match.value.operand : null;
+/** Reads a line whose first address stands before any next-hop marker. */
+function readRow(line: string, state: TableState): LineReading {
+  const lineTokens = splitTokens(line);
+  const addressIndex = findAddressIndex(lineTokens);
+  const codes = lineTokens.slice(0, addressIndex);
+  const tokens = lineTokens.slice(addressIndex);
+  const hasOnlyCodes = codes.every(code => ROUTE_CODE_PATTERN.test(code));
+  const isRouterRow = ROUTER_ROW_PATTERN.test(line);
+  if (state.isInsideDetail && !isRouterRow && !containsPrefix(tokens)) {
+    return createSkippedReading('Route detail');
+  }
+  if (TRUNCATED_HEADER_PATTERN.test(line)) {
+    return createFailure(TRUNCATED_ROW_MESSAGE);
+  }
+  return readDestination(tokens, operand => {
+    if (hasOnlyCodes && state.kind === 'bgp' && !isRouterRow) {
+      return readLoneBgpAddress(operand, tokens);
+    }
+    return hasOnlyCodes && codes.length > 0
+      ? inheritLength(operand, state.subnettedHeader)
+      : createFailure(AMBIGUOUS_ADDRESS_MESSAGE);
+  });
 }
 
-function detectFamily(text: string): AddressFamily | null {
-  const match = /::|\d\.\d+\.\d/.exec(text);
-  return match && (match[0] === '::' ? ipv6 : ipv4);
+function updateState(line: string, state: TableState): void {
+  if (SUBNETTED_HEADER_PATTERN.test(line)) {
+    state.subnettedHeader = readSubnettedHeader(line);
+    state.isInsideDetail = false;
+  } else if (DETAIL_START_PATTERN.test(line)) {
+    state.isInsideDetail = true;
+  } else if (DETAIL_END_PATTERN.test(line)) {
+    state.isInsideDetail = false;
+  }
+}
+
+function readTableLine(line: string, state: TableState): LineReading {
+  if (EVPN_ROUTE_PATTERN.test(line)) {
+    return createFailure('An EVPN route, not an IP prefix');
+  }
+  const bareLine = line.replace(ROUTE_DISTINGUISHER_PATTERN, ' ');
+  const row = state.kind === 'bgp' ? separateBgpStatus(bareLine) : bareLine;
+  const prefixCount = countPrefixes(splitTokens(row));
+  if (QUOTED_PREFIX_PATTERN.test(row)) {
+    return prefixCount > 1
+      ? createFailure(SEVERAL_PREFIXES_MESSAGE)
+      : createSkippedReading('Table heading');
+  }
+  if (prefixCount === 0 && HEADING_PATTERN.test(row)) {
+    return createSkippedReading('Table heading');
+  }
+  if (containsAddressToken(splitTokens(row.replace(NEXT_HOP_PATTERN, '')))) {
+    return readRow(row, state);
+  }
+  return prefixCount > 0
+    ? createFailure('The prefix on this line follows a next hop. Put it on its own line')
+    : createSkippedReading('No destination');
 }
 
 /** Returns a reader for the lines of one table. It must be called in line order. */
-export function createTableReader(kind: TableKind, text: string): (line: string) => LineReading {
-  const tableFamily = detectFamily(text) ?? ipv4;
-  let subnettedHeader: PrefixOperand | null = null;
-
-  /** `tokens` starts at an address that has neither a length nor a mask. */
-  function readLoneDestination(tokens: readonly string[]): LineReading {
-    const match = readOperand(tokens.slice(0, 1), 0, 'mask');
-    if (!match.isValid) {
-      return createFailure(match.message);
-    }
-    const operand: LoneOperand = { ...match.value.operand, kind: 'lone' };
-    if (kind === 'bgp' && isAddressToken(tokens, 1)) {
-      return readClassfulNetwork(operand);
-    }
-    if (kind === 'bgp' && (tokens.length > 1 || operand.family === ipv6)) {
-      return { skipReason: 'Next hop' };
-    }
-    if (tokens.length > 1) {
-      return createFailure('Could be a destination or a next hop. Add a prefix length');
-    }
-    return kind === 'iproute'
-      ? createReading(createHostOperand(operand))
-      : inheritLength(operand, subnettedHeader);
-  }
-
+export function createTableReader(
+  kind: TableKind,
+  lines: readonly string[]
+): (line: string) => LineReading {
+  const family = FIRST_ADDRESS_PATTERN.exec(lines.join(' '))?.[0] === '::' ? ipv6 : ipv4;
+  const state: TableState = { kind, subnettedHeader: null, isInsideDetail: false };
   return rawLine => {
-    const line = rawLine.replace(PAGER_PATTERN, '').trim();
-    if (/is (?:variably )?subnetted/.test(line)) {
-      subnettedHeader = readSubnettedHeader(line);
-      return { skipReason: 'Table heading' };
-    }
-    if (LOCAL_ROUTE_PATTERN.test(line)) {
-      return { skipReason: 'Local table entry' };
-    }
-    const tokens = extractDestinationTokens(line, kind);
-    if (tokens[0] === 'default' && (kind === 'iproute' || kind === 'netstat')) {
-      const family = detectFamily(line) ?? tableFamily;
-      return createReading(createPrefixOperand({ family, address: family.zero }, 0));
-    }
-    const addressIndex = findAddressIndex(tokens);
-    if (addressIndex < 0) {
-      return NO_DESTINATION;
-    }
-    const operandTokens = tokens.slice(addressIndex);
-    if (
-      operandTokens[1] === '/' ||
-      (kind !== 'bgp' && operandTokens[1]?.match(/^(?:0|128|192|2\d\d)\./))
-    ) {
-      return readListTokens(
-        kind === 'bgp' ? removeBgpAttributes(operandTokens) : operandTokens,
-        'mask'
-      );
-    }
-    if (operandTokens[0]?.startsWith('255.')) {
-      return createFailure('The destination is a name. Replace it with its address');
-    }
-    // Route codes have at most three letters, so a longer word marks a heading.
-    const isHeading = tokens.slice(0, addressIndex).some(token => /[a-z]{4}/i.test(token));
-    return isHeading ? NO_DESTINATION : readLoneDestination(operandTokens);
+    const line = collapseWhitespace(rawLine);
+    updateState(line, state);
+    return readLinuxRow(line, family) ?? readTableLine(line, state);
   };
 }
