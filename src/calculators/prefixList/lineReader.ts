@@ -42,7 +42,7 @@ export function createLineReader(lines: readonly string[]): LineReader {
     if (readTableLine) {
       return readConfigLine(line) ?? readTableLine(line);
     }
-    const text = line.replace(TRAILING_COMMENT_PATTERN, '');
+    const text = hasColumns(line) ? line.replace(TRAILING_COMMENT_PATTERN, '') : line;
     return readConfigLine(text) ?? readListLine(text);
   }
 

@@ -21,6 +21,10 @@ const DECORATION_PATTERN = joinPatterns([LIST_MARKER_PATTERN, MASK_LABEL_PATTERN
 const PUNCTUATION_ONLY_PATTERN = /^[\s!-/:-@[-`{-~]*$/;
 const PARTIAL_ADDRESS_PATTERN = /^[\d.:]+$/;
 
+function isPrefixOperand(operand: Operand): operand is PrefixOperand {
+  return operand.kind === 'prefix';
+}
+
 function isInsidePrefix(operand: Operand, { family, address, length }: PrefixOperand): boolean {
   const prefix = createPrefix(family, address, length);
   const lastAddress = operand.kind === 'range' ? operand.lastAddress : operand.address;
@@ -71,9 +75,12 @@ function checkHost(operand: LoneOperand, hasPrefix: boolean, hasLabel: boolean) 
  * A lone address is a host only on a line of addresses. Beside a prefix it is a gateway or
  * broadcast column if that prefix holds it, and ambiguous if not.
  */
-function resolveOperands(operands: readonly Operand[], hasLabel: boolean): LineReading {
+function resolveOperands(operands: Operand[], hasLabel: boolean): LineReading {
+  if (operands.every(isPrefixOperand)) {
+    return createSuccess(operands);
+  }
   const resolvedOperands: ResolvedOperand[] = [];
-  let nearestPrefix = operands.find(operand => operand.kind === 'prefix');
+  let nearestPrefix = operands.find(isPrefixOperand);
   for (const operand of operands) {
     if (operand.kind === 'prefix') {
       nearestPrefix = operand;
