@@ -34,8 +34,10 @@ export function parseLengthOrMask(text: string): ParseResult<number> {
 
 /** Parses an address that may be followed by a prefix length or a mask. */
 export function parseAddressWithLength(text: string): ParseResult<AddressWithLength> {
-  const [, addressText = '', lengthText, extraText] =
-    INPUT_PATTERN.exec(normalizeField(text)) ?? [];
+  const match = INPUT_PATTERN.exec(normalizeField(text));
+  const addressText = match?.[1] ?? '';
+  const lengthText = match?.[2];
+  const extraText = match?.[3];
   const address = parseIpv4(addressText);
   if (!address.isValid) {
     if (/:.*:/.test(addressText)) {

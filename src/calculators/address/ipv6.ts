@@ -18,8 +18,8 @@ const IPV4_MAPPED_PREFIX = 0xffffn;
 const GROUPS = '(?:[\\da-f]{1,4}(?::[\\da-f]{1,4})*)?';
 const ADDRESS_PATTERN = new RegExp(`^(${GROUPS})(?:::(${GROUPS}))?$`, 'i');
 
-/** Runs of 8 down to 2 zero groups. RFC 5952, section 4.2.2 never compresses a single one. */
-const ZERO_RUNS = [8, 7, 6, 5, 4, 3, 2].map(groupCount => `${':0'.repeat(groupCount)}:`);
+/** RFC 5952, section 4.2.2: a single zero group is never compressed. */
+const ZERO_RUN_PATTERN = /:0:(?:0:)+/g;
 
 function explainInvalidAddress(text: string): ParseFailure {
   if (/[^\da-f:]/i.test(text)) {
@@ -42,13 +42,8 @@ function explainInvalidAddress(text: string): ParseFailure {
 }
 
 function padGroups(text = ''): string {
-  let digits = '';
-  if (text !== '') {
-    for (const group of text.split(':')) {
-      digits += group.padStart(GROUP_DIGIT_COUNT, '0');
-    }
-  }
-  return digits;
+  const groups = text === '' ? [] : text.split(':');
+  return groups.reduce((digits, group) => digits + group.padStart(GROUP_DIGIT_COUNT, '0'), '');
 }
 
 function parseHexGroups(text: string): ParseResult<bigint> {
@@ -111,13 +106,14 @@ export function formatIpv6(address: bigint): string {
     return `::ffff:${formatIpv4(Number(address & 0xffffffffn))}`;
   }
   const text = formatDelimitedGroups(address);
-  for (const zeroRun of ZERO_RUNS) {
-    const runIndex = text.indexOf(zeroRun);
-    if (runIndex >= 0) {
-      return `${text.slice(1, runIndex)}::${text.slice(runIndex + zeroRun.length, -1)}`;
-    }
+  const zeroRun = text
+    .match(ZERO_RUN_PATTERN)
+    ?.reduce((longest, run) => (run.length > longest.length ? run : longest));
+  if (!zeroRun) {
+    return text.slice(1, -1);
   }
-  return text.slice(1, -1);
+  const runIndex = text.indexOf(zeroRun);
+  return `${text.slice(1, runIndex)}::${text.slice(runIndex + zeroRun.length, -1)}`;
 }
 
 const getBlockSize = createLengthLookup(

@@ -13,8 +13,9 @@ export interface Prefix<A extends Address = Address> {
 }
 
 export function parsePrefixLength(family: AddressFamily, text: string): ParseResult<number> {
-  if (/^\d{1,3}$/.test(text) && Number(text) <= family.bitCount) {
-    return createSuccess(Number(text));
+  const length = Number(text);
+  if (/^\d{1,3}$/.test(text) && length <= family.bitCount) {
+    return createSuccess(length);
   }
   const message = `Prefix length must be 0 to ${family.bitCount}`;
   return text === '' ? createIncompleteFailure(message) : createFailure(message);
