@@ -7,19 +7,40 @@ import { Platform } from 'react-native';
 import type { DateTimePickerProps } from './types';
 
 function AndroidPickerDialog({ mode, value, onChange, onClose }: DateTimePickerProps) {
-  const openDialog = useEffectEvent(() =>
+  // Effect events keep a render with new props from reopening the dialog.
+  const getInitialValue = useEffectEvent(() => value);
+  const reportResult = useEffectEvent((pickedValue?: Date) => {
+    if (pickedValue) {
+      onChange(pickedValue);
+    }
+    onClose();
+  });
+
+  useEffect(() => {
+    let isOpen = true;
+    const handleResult = (pickedValue?: Date) => {
+      if (isOpen) {
+        isOpen = false;
+        reportResult(pickedValue);
+      }
+    };
     DateTimePickerAndroid.open({
       mode,
-      value,
+      value: getInitialValue(),
       is24Hour: true,
-      onValueChange: (_event, pickedValue) => {
-        onChange(pickedValue);
-        onClose();
-      },
-      onDismiss: onClose,
-    })
-  );
-  useEffect(() => openDialog(), [mode]);
+      onValueChange: (_event, pickedValue) => handleResult(pickedValue),
+      onDismiss: () => handleResult(),
+      onError: () => handleResult(),
+    });
+    return () => {
+      if (isOpen) {
+        isOpen = false;
+        // `dismiss` rejects when the activity is gone, which also removes the dialog.
+        DateTimePickerAndroid.dismiss(mode).catch(() => undefined);
+      }
+    };
+  }, [mode]);
+
   return null;
 }
 
