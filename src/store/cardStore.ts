@@ -23,6 +23,7 @@ function setMembership(ids: ReadonlySet<string>, id: string, isMember: boolean):
 export function createCardStore(starRepo: StarRepo) {
   // What storage holds. A rollback returns to it, whatever other toggles are in flight.
   let storedIds: ReadonlySet<string> = new Set();
+  const latestWrites = new Map<string, Promise<void>>();
 
   return createStore<CardState>()((set, get) => {
     const showStar = (cardId: string, isStarred: boolean) =>
@@ -49,16 +50,21 @@ export function createCardStore(starRepo: StarRepo) {
       async toggleStar(cardId) {
         const isStarred = !get().starredIds.has(cardId);
         showStar(cardId, isStarred);
+        const write = isStarred
+          ? starRepo.save({ cardId, starredAt: new Date().toISOString() })
+          : starRepo.delete(cardId);
+        latestWrites.set(cardId, write);
         try {
-          await (isStarred
-            ? starRepo.save({ cardId, starredAt: new Date().toISOString() })
-            : starRepo.delete(cardId));
+          await write;
           storedIds = setMembership(storedIds, cardId, isStarred);
           return true;
         } catch {
           return false;
         } finally {
-          showStar(cardId, storedIds.has(cardId));
+          // An earlier write must not undo what a later toggle shows.
+          if (latestWrites.get(cardId) === write) {
+            showStar(cardId, storedIds.has(cardId));
+          }
         }
       },
     };

@@ -3,47 +3,73 @@ import type { JournalRepo } from '@/services/types';
 
 const DEBOUNCE_MS = 500;
 
-/** Debounces draft writes. `onSettled` reports whether each write reached storage. */
+interface DraftWrite {
+  id: string;
+  draft: JournalDraft | null;
+}
+
+/** Debounces draft writes. `onSettled` reports whether no draft is left with a failed write. */
 export function createDraftWriter(
   journalRepo: JournalRepo,
   onSettled: (isStored: boolean) => void
 ) {
-  const pendingDrafts = new Map<string, JournalDraft>();
+  /** The latest write of each id that storage has not confirmed. A null `draft` is a deletion. */
+  const pendingWrites = new Map<string, DraftWrite>();
+  const failedIds = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function writeDraft(draft: JournalDraft) {
-    try {
-      await journalRepo.saveDraft(draft);
-    } catch {
-      // The draft stays pending, so the next flush retries it.
-      onSettled(false);
+  async function runWrite(write: DraftWrite) {
+    const { id, draft } = write;
+    const isStored = await (
+      draft ? journalRepo.saveDraft(draft) : journalRepo.deleteDraft(id)
+    ).then(
+      () => true,
+      () => false
+    );
+    if (pendingWrites.get(id) !== write) {
       return;
     }
-    if (pendingDrafts.get(draft.id) === draft) {
-      pendingDrafts.delete(draft.id);
+    // A failed write stays pending, so the next flush retries it.
+    if (isStored) {
+      pendingWrites.delete(id);
     }
-    onSettled(true);
+    if (draft) {
+      reportOutcome(id, isStored);
+    }
+  }
+
+  function reportOutcome(id: string, isStored: boolean) {
+    if (isStored) {
+      failedIds.delete(id);
+    } else {
+      failedIds.add(id);
+    }
+    onSettled(failedIds.size === 0);
   }
 
   async function flush() {
     clearTimeout(timer);
-    await Promise.all([...pendingDrafts.values()].map(writeDraft));
+    await Promise.all([...pendingWrites.values()].map(runWrite));
   }
 
   return {
     flush,
 
+    /** True while the stored draft of `id` may be older than the one in memory. */
+    hasPendingWrite: (id: string) => pendingWrites.has(id),
+
     schedule(draft: JournalDraft) {
-      pendingDrafts.set(draft.id, draft);
+      pendingWrites.set(draft.id, { id: draft.id, draft });
       clearTimeout(timer);
       timer = setTimeout(flush, DEBOUNCE_MS);
     },
 
     /** Cancels the pending write and deletes the stored draft. */
     async remove(id: string) {
-      pendingDrafts.delete(id);
-      // If this fails, the draft is offered again after a restart; no text is lost.
-      await journalRepo.deleteDraft(id).catch(() => undefined);
+      const deletion = { id, draft: null };
+      pendingWrites.set(id, deletion);
+      reportOutcome(id, true);
+      await runWrite(deletion);
     },
   };
 }

@@ -55,6 +55,10 @@ function compareNewestFirst(left: JournalEntry, right: JournalEntry): number {
   return left[field] < right[field] ? 1 : -1;
 }
 
+function trimTitle(draft: JournalDraft): JournalDraft {
+  return { ...draft, title: draft.title.trim() };
+}
+
 function selectBaseline(state: JournalData, id: string): JournalDraft | undefined {
   return findItem(state.entries, id) ?? findItem(state.blankDrafts, id);
 }
@@ -116,7 +120,8 @@ export function createJournalStore(journalRepo: JournalRepo) {
           // A draft in memory is newer than its stored copy. One that equals its entry was saved.
           const restoredDrafts = storedDrafts.filter(draft => {
             const entry = findItem(entries, draft.id);
-            return !selectIsDirty(get(), draft.id) && !(entry && hasSameFields(entry, draft));
+            const isStale = selectIsDirty(get(), draft.id) || draftWriter.hasPendingWrite(draft.id);
+            return !isStale && !(entry && hasSameFields(entry, trimTitle(draft)));
           });
           const drafts = [...get().drafts, ...restoredDrafts];
           entries.sort(compareNewestFirst);
@@ -148,7 +153,7 @@ export function createJournalStore(journalRepo: JournalRepo) {
       },
 
       discardDraft(id) {
-        set({ drafts: removeItem(get().drafts, id), hasDraftWriteFailed: false });
+        set({ drafts: removeItem(get().drafts, id) });
         draftWriter.remove(id);
       },
 
@@ -159,7 +164,9 @@ export function createJournalStore(journalRepo: JournalRepo) {
           const fields = getEditorFields(id);
           const updatedAt = new Date().toISOString();
           const createdAt = findItem(get().entries, id)?.createdAt ?? updatedAt;
-          const entry = { ...fields, title: fields.title.trim(), createdAt, updatedAt };
+          const entry = { ...trimTitle(fields), createdAt, updatedAt };
+          // If the app ends before the draft is deleted, an older draft would mask the saved text.
+          draftWriter.flush();
           await journalRepo.saveEntry(entry);
           set({
             entries: [entry, ...removeItem(get().entries, id)].sort(compareNewestFirst),
@@ -169,7 +176,10 @@ export function createJournalStore(journalRepo: JournalRepo) {
             tagFilter: null,
             lastSavedId: id,
           });
-          get().discardDraft(id);
+          // An edit that arrived during the write, such as a late autocorrection, stays a draft.
+          if (hasSameFields(entry, trimTitle(getEditorFields(id)))) {
+            get().discardDraft(id);
+          }
         }),
 
       deleteEntry: id =>

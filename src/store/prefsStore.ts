@@ -9,41 +9,53 @@ export interface PrefsState {
   status: LoadStatus;
   prefs: Prefs;
   load(): Promise<void>;
-  /** Applies `change` in memory at once, then stores it. Resolves to false if the write fails. */
+  /**
+   * Applies `change` in memory at once, then stores it. Resolves to false if the write fails.
+   * The change then stays in memory, unless `rollback` is given.
+   */
   update(change: PrefsChange, rollback?: PrefsChange): Promise<boolean>;
 }
 
+function applyChange(prefs: Prefs, change: PrefsChange): Prefs {
+  return { ...prefs, ...change(prefs) };
+}
+
 export function createPrefsStore(prefsRepo: PrefsRepo) {
-  return createStore<PrefsState>()((set, get) => {
-    const applyChange = (change: PrefsChange) =>
-      set(({ prefs }) => ({ prefs: { ...prefs, ...change(prefs) } }));
+  // The screen shows `pendingChanges` applied to `settledPrefs`. A rollback replays them without
+  // the failed change, because an inverse change is wrong when two failed toggles overlap.
+  let settledPrefs = createDefaultPrefs();
+  const pendingChanges: PrefsChange[] = [];
 
-    return {
-      status: 'loading',
-      prefs: createDefaultPrefs(),
+  return createStore<PrefsState>()((set, get) => ({
+    status: 'loading',
+    prefs: settledPrefs,
 
-      async load() {
-        try {
-          set({ prefs: await prefsRepo.load(), status: 'ready' });
-        } catch {
-          set({ status: 'failed' });
-        }
-      },
+    async load() {
+      try {
+        settledPrefs = await prefsRepo.load();
+        set({ prefs: pendingChanges.reduce(applyChange, settledPrefs), status: 'ready' });
+      } catch {
+        set({ status: 'failed' });
+      }
+    },
 
-      async update(change, rollback) {
-        applyChange(change);
-        // After a failed read the screen shows defaults, and a change made from those is not stored.
-        const isStored =
-          get().status === 'ready' &&
-          (await prefsRepo.update(change).then(
-            () => true,
-            () => false
-          ));
-        if (!isStored && rollback) {
-          applyChange(rollback);
-        }
-        return isStored;
-      },
-    };
-  });
+    async update(change, rollback) {
+      pendingChanges.push(change);
+      set({ prefs: applyChange(get().prefs, change) });
+      // After a failed read the screen shows defaults, and a change made from those is not stored.
+      const isStored =
+        get().status === 'ready' &&
+        (await prefsRepo.update(change).then(
+          () => true,
+          () => false
+        ));
+      pendingChanges.splice(pendingChanges.indexOf(change), 1);
+      if (isStored || !rollback) {
+        settledPrefs = applyChange(settledPrefs, change);
+      } else {
+        set({ prefs: pendingChanges.reduce(applyChange, settledPrefs) });
+      }
+      return isStored;
+    },
+  }));
 }

@@ -18,17 +18,16 @@ const DRAFT_KEY_PREFIX = 'draft:';
 const indexSchema = z.object({ ids: z.array(z.string()) });
 
 export function createJournalRepo(storage: KeyValueStorage, enqueue: Enqueue): JournalRepo {
-  /** Rebuilds a missing or corrupt index from the record keys. A failed read rejects. */
+  /** The record keys supply any id that the index lost, so a corrupt index hides no entry. */
   async function readEntryIds(): Promise<string[]> {
     const json = await storage.getItem(INDEX_KEY);
     const index = json === null ? null : parseRecord(json, indexSchema);
-    if (index) {
-      return index.ids;
-    }
     const keys = await listKeys(storage, ENTRY_KEY_PREFIX);
-    return keys.map(key => key.slice(ENTRY_KEY_PREFIX.length));
+    const recordIds = keys.map(key => key.slice(ENTRY_KEY_PREFIX.length));
+    return [...new Set([...(index?.ids ?? []), ...recordIds])];
   }
 
+  // Writes are validated, so a record that `load` would reject never replaces a readable one.
   return {
     load: () =>
       enqueue(async () => {
@@ -48,7 +47,7 @@ export function createJournalRepo(storage: KeyValueStorage, enqueue: Enqueue): J
         const ids = await readEntryIds();
         // `setMany` is one transaction, so the record and the index cannot disagree.
         await storage.setMany({
-          [ENTRY_KEY_PREFIX + entry.id]: serializeRecord(entry),
+          [ENTRY_KEY_PREFIX + entry.id]: serializeRecord(journalEntrySchema.parse(entry)),
           [INDEX_KEY]: serializeRecord({ ids: ids.includes(entry.id) ? ids : [...ids, entry.id] }),
         });
       }),
@@ -62,7 +61,12 @@ export function createJournalRepo(storage: KeyValueStorage, enqueue: Enqueue): J
       }),
 
     saveDraft: draft =>
-      enqueue(() => storage.setItem(DRAFT_KEY_PREFIX + draft.id, serializeRecord(draft))),
+      enqueue(() =>
+        storage.setItem(
+          DRAFT_KEY_PREFIX + draft.id,
+          serializeRecord(journalDraftSchema.parse(draft))
+        )
+      ),
 
     deleteDraft: id => enqueue(() => storage.removeItem(DRAFT_KEY_PREFIX + id)),
   };

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { createDefaultPrefs, type Prefs, prefsSchema } from '../records';
 import type { PrefsRepo } from '../types';
 import { type KeyValueStorage, parseRecord, serializeRecord } from './recordStorage';
@@ -5,6 +7,8 @@ import type { Enqueue } from './serialQueue';
 
 const PREFS_KEY = 'prefs';
 const CORRUPT_PREFS_KEY = 'prefs:corrupt';
+
+const datedPrefsSchema = z.object({ installDate: z.iso.date() });
 
 export function createPrefsRepo(storage: KeyValueStorage, enqueue: Enqueue): PrefsRepo {
   /** A failed read rejects, so defaults never replace prefs that merely could not be read. */
@@ -16,7 +20,7 @@ export function createPrefsRepo(storage: KeyValueStorage, enqueue: Enqueue): Pre
     }
     const prefs = storedPrefs ?? createDefaultPrefs();
     // A default `installDate` is today's date, so it must be stored or it would move every day.
-    if (!json?.includes(`"installDate":"${prefs.installDate}"`)) {
+    if (json === null || parseRecord(json, datedPrefsSchema) === null) {
       await storage.setItem(PREFS_KEY, serializeRecord(prefs));
     }
     return prefs;

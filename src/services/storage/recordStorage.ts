@@ -25,6 +25,24 @@ export async function listKeys(storage: KeyValueStorage, keyPrefix: string): Pro
   return (await storage.getAllKeys()).filter(key => key.startsWith(keyPrefix));
 }
 
+/** Stands for a value that storage cannot return. It is not JSON, so it fails validation. */
+const UNREADABLE_VALUE = '';
+
+/** One value can fail a whole batch, as a row too large for Android's cursor window does. */
+async function readBatch(storage: KeyValueStorage, keys: string[]): Promise<(string | null)[]> {
+  try {
+    return Object.values(await storage.getMany(keys));
+  } catch {
+    const values = [];
+    for (const key of keys) {
+      values.push(await storage.getItem(key).catch(() => UNREADABLE_VALUE));
+    }
+    // Rejects if storage as a whole has failed, which is a failed read and not damaged records.
+    await storage.getAllKeys();
+    return values;
+  }
+}
+
 /** Reads and validates each record separately. A key with no record is skipped. */
 export async function readRecords<Value>(
   storage: KeyValueStorage,
@@ -34,8 +52,8 @@ export async function readRecords<Value>(
   const records: Value[] = [];
   let unreadableCount = 0;
   for (let offset = 0; offset < keys.length; offset += MAX_KEYS_PER_READ) {
-    const values = await storage.getMany(keys.slice(offset, offset + MAX_KEYS_PER_READ));
-    for (const json of Object.values(values).filter(value => value !== null)) {
+    const values = await readBatch(storage, keys.slice(offset, offset + MAX_KEYS_PER_READ));
+    for (const json of values.filter(value => value !== null)) {
       const record = parseRecord(json, schema);
       if (record === null) {
         unreadableCount++;
