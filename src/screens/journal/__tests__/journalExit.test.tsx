@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { PHONE, TABLET } from '@test/renderApp';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import {
   advanceTime,
@@ -17,6 +17,8 @@ import {
 const backListeners = new Set();
 
 beforeEach(() => {
+  // Only Android has a system Back button.
+  jest.replaceProperty(Platform, 'OS', 'android');
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
     backListeners.add(listener);
     return { remove: () => backListeners.delete(listener) };
