@@ -36,7 +36,9 @@ export function Button({
   isCompact,
   style,
 }: ButtonProps) {
-  const color = LABEL_COLORS[variant];
+  // Faded copper looks muddy, so a disabled button is always drawn as a secondary one.
+  const drawnVariant = isDisabled ? 'secondary' : variant;
+  const color = LABEL_COLORS[drawnVariant];
   return (
     <Touchable
       aria-label={label}
@@ -44,7 +46,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        variant === 'primary' && styles.primary,
+        drawnVariant === 'primary' && styles.primary,
         !isCompact && styles.fullHeight,
         style,
       ]}>

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { insetSurface, spacing } from '@/config/theme';
 import {
@@ -11,8 +11,9 @@ import { useCopy } from '@/hooks/useCopy';
 
 import { AppText, TextSpan } from './AppText';
 import { IconButton } from './IconButton';
-import { HORIZONTAL_SCROLL_PROPS } from './scrollProps';
+import { SideScrollView } from './SideScrollView';
 
+const SIDE_PADDING = 14;
 const NO_VALUES: PlaceholderValues = {};
 /** Captures a comment line or a device prompt, or else a placeholder. */
 const HIGHLIGHT_PATTERN = new RegExp(
@@ -40,7 +41,7 @@ interface CodeBlockProps {
   copyLabel?: string;
 }
 
-/** Monospaced text that never wraps. The scroll indicator shows that a line continues. */
+/** Monospaced text that never wraps.  */
 export const CodeBlock = memo(function CodeBlockView({
   code,
   placeholderValues = NO_VALUES,
@@ -49,14 +50,12 @@ export const CodeBlock = memo(function CodeBlockView({
   const copy = useCopy();
   return (
     <View style={styles.block}>
-      <ScrollView
-        {...HORIZONTAL_SCROLL_PROPS}
-        showsHorizontalScrollIndicator
-        persistentScrollbar
-        indicatorStyle="white"
-        contentContainerStyle={styles.content}>
+      <SideScrollView
+        fadeColor="surfaceInset"
+        endPadding={SIDE_PADDING}
+        contentStyle={styles.content}>
         <AppText variant="code">{highlightCode(code, placeholderValues)}</AppText>
-      </ScrollView>
+      </SideScrollView>
       {copyLabel !== undefined && (
         <IconButton
           icon="copy"
@@ -70,5 +69,5 @@ export const CodeBlock = memo(function CodeBlockView({
 
 const styles = StyleSheet.create({
   block: { ...insetSurface, alignItems: 'flex-start', flexDirection: 'row', overflow: 'hidden' },
-  content: { paddingHorizontal: 14, paddingVertical: spacing.md },
+  content: { paddingHorizontal: SIDE_PADDING, paddingVertical: spacing.md },
 });

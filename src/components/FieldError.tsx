@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ParseFailure } from '@/calculators/parseResult';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
 export function FieldError({ failure: { message, hint } }: { failure: ParseFailure }) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View>
       <AppText role="alert" variant="control" color="danger">

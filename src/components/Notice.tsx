@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/config/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Prose } from './Prose';
@@ -17,10 +18,15 @@ interface NoticeProps {
   tone: keyof typeof TONES;
   /** A string is drawn as `Prose`. */
   children: ReactNode;
+  /** Spoken when it appears or changes. The default is the text of a `danger` notice. */
+  announcement?: string;
   action?: TextButtonProps | null;
 }
 
-export function Notice({ tone, children, action }: NoticeProps) {
+export function Notice({ tone, children, announcement, action }: NoticeProps) {
+  useAnnouncement(
+    announcement ?? (tone === 'danger' && typeof children === 'string' ? children : null)
+  );
   const { icon, color, backgroundColor } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor }]}>

@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/config/theme';
@@ -17,6 +17,7 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ position, onClose, children }: OverlayProps) {
   const { top, left, right } = useSafeAreaInsets();
   const padding = { paddingTop: top + spacing.xl, paddingLeft: left, paddingRight: right };
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -32,7 +33,11 @@ export function Overlay({ position, onClose, children }: OverlayProps) {
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View onAccessibilityEscape={onClose} style={[styles.content, styles[position], padding]}>
+        {/* Fabric would flatten this view and drop its escape gesture. */}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, styles[position], padding]}>
           {children}
         </View>
       </FadeIn>

@@ -1,9 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { fonts, insetSurface, selectedSurface, spacing } from '@/config/theme';
 
 import { AppText } from './AppText';
-import { HORIZONTAL_SCROLL_PROPS } from './scrollProps';
+import { SideScrollView } from './SideScrollView';
 import { Touchable } from './Touchable';
 
 export interface Segment<Value> {
@@ -29,7 +29,10 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
-      <ScrollView {...HORIZONTAL_SCROLL_PROPS} contentContainerStyle={styles.content}>
+      <SideScrollView
+        fadeColor="surfaceInset"
+        endPadding={spacing.sm}
+        contentStyle={styles.content}>
         {segments.map(segment => {
           const isSelected = segment.value === value;
           return (
@@ -52,7 +55,7 @@ export function SegmentedControl<Value>({
             </Touchable>
           );
         })}
-      </ScrollView>
+      </SideScrollView>
     </View>
   );
 }

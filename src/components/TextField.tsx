@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import type { ParseFailure } from '@/calculators/parseResult';
@@ -39,6 +39,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const visibleFailure = getVisibleFailure(failure, isFocused);
   const changeFocus = (nextIsFocused: boolean) => {
@@ -49,7 +50,7 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <AppText aria-hidden variant="label" color="textSecondary">
+        <AppText nativeID={labelId} variant="label" color="textSecondary">
           {label}
         </AppText>
       )}
@@ -64,6 +65,8 @@ export function TextField({
           {...(!isProse && TECHNICAL_INPUT_PROPS)}
           {...inputProps}
           aria-label={label}
+          // TalkBack reads a filled field's text in place of its aria-label.
+          aria-labelledby={isLabelHidden ? undefined : labelId}
           onFocus={() => changeFocus(true)}
           onBlur={() => changeFocus(false)}
           style={[

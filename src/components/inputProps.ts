@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type TextInputProps } from 'react-native';
 
 import { colors } from '@/config/theme';
 
@@ -9,7 +9,9 @@ export const BASE_INPUT_PROPS = {
   disableFullscreenUI: true,
   keyboardAppearance: 'dark',
   placeholderTextColor: colors.textMuted,
-  selectionColor: colors.accent,
+  // Android draws the highlight opaque, which would hide the selected text.
+  selectionColor: Platform.OS === 'android' ? colors.accentBorder : colors.accent,
+  selectionHandleColor: colors.accent,
 } satisfies TextInputProps;
 
 /** For text that the keyboard must not change. */
@@ -19,3 +21,7 @@ export const TECHNICAL_INPUT_PROPS = {
   smartInsertDelete: false,
   spellCheck: false,
 } satisfies TextInputProps;
+
+/** Has digits, a dot and a slash. Android's nearest keyboard is the one with a digit row. */
+export const IPV4_KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'numbers-and-punctuation';

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { showErrorToast, showSuccessToast } from '@/components/Toast';
+import { ClipboardLimitError } from '@/services/ClipboardLimitError';
 import { useServices } from '@/store/StoreContext';
 
 /** Returns a function that copies its text and shows the outcome in a toast. */
@@ -10,7 +11,12 @@ export function useCopy(): (text: string) => Promise<void> {
     text =>
       clipboard.copy(text).then(
         () => showSuccessToast('Copied'),
-        () => showErrorToast('Copy failed')
+        error =>
+          showErrorToast(
+            error instanceof ClipboardLimitError
+              ? 'Copy failed. Too much text at once.'
+              : 'Copy failed'
+          )
       ),
     [clipboard]
   );

@@ -19,6 +19,8 @@ import type { TabParamList } from './types';
 import { useJournalExitGuard } from './useJournalExitGuard';
 
 const TAB_BAR_HEIGHT = 58;
+/** Below this, "Calculators" does not fit a sixth of the bar, so tabs are sized by their labels. */
+const MIN_WIDTH_FOR_EQUAL_TABS = 390;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,7 +35,7 @@ function createTabOptions(label: string, icon: IconName): BottomTabNavigationOpt
 
 export function Tabs() {
   const insets = useSafeAreaInsets();
-  const { width, isNarrow } = useWindowLayout();
+  const { width } = useWindowLayout();
   const createTabListeners = useJournalExitGuard();
   const sidePadding = Math.max((width - sizes.readingWidth) / 2, insets.left, insets.right);
   return (
@@ -48,7 +50,7 @@ export function Tabs() {
         tabBarHideOnKeyboard: Platform.OS === 'android',
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
-        tabBarItemStyle: isNarrow ? styles.narrowItem : undefined,
+        tabBarItemStyle: width < MIN_WIDTH_FOR_EQUAL_TABS ? styles.narrowItem : undefined,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingHorizontal: sidePadding },
       }}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'home')} />

@@ -1,6 +1,7 @@
 import NativeClipboard from '@react-native-clipboard/clipboard';
 import { Platform } from 'react-native';
 
+import { ClipboardLimitError } from './ClipboardLimitError';
 import type { Clipboard } from './types';
 
 /**
@@ -13,7 +14,7 @@ export const MAX_ANDROID_TEXT_LENGTH = 200_000;
 export const deviceClipboard: Clipboard = {
   async copy(text) {
     if (Platform.OS === 'android' && text.length > MAX_ANDROID_TEXT_LENGTH) {
-      throw new RangeError(
+      throw new ClipboardLimitError(
         `text.length must be at most ${MAX_ANDROID_TEXT_LENGTH} on Android, received ${text.length}`
       );
     }

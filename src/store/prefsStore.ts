@@ -11,9 +11,9 @@ export interface PrefsState {
   load(): Promise<void>;
   /**
    * Applies `change` in memory at once, then stores it. Resolves to false if the write fails.
-   * The change then stays in memory, unless `rollback` is given.
+   * The change then stays in memory, unless `rollsBackOnFailure` is set.
    */
-  update(change: PrefsChange, rollback?: PrefsChange): Promise<boolean>;
+  update(change: PrefsChange, options?: { rollsBackOnFailure: boolean }): Promise<boolean>;
 }
 
 function applyChange(prefs: Prefs, change: PrefsChange): Prefs {
@@ -39,7 +39,7 @@ export function createPrefsStore(prefsRepo: PrefsRepo) {
       }
     },
 
-    async update(change, rollback) {
+    async update(change, options) {
       pendingChanges.push(change);
       set({ prefs: applyChange(get().prefs, change) });
       // After a failed read the screen shows defaults, and a change made from those is not stored.
@@ -50,7 +50,7 @@ export function createPrefsStore(prefsRepo: PrefsRepo) {
           () => false
         ));
       pendingChanges.splice(pendingChanges.indexOf(change), 1);
-      if (isStored || !rollback) {
+      if (isStored || !options?.rollsBackOnFailure) {
         settledPrefs = applyChange(settledPrefs, change);
       } else {
         set({ prefs: pendingChanges.reduce(applyChange, settledPrefs) });

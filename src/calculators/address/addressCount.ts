@@ -24,5 +24,7 @@ export function formatAddressCount(count: Address): string {
     return `${multiplier} × ${formatPowerOfTwo(trailingZeroCount)}`;
   }
   const exponent = Math.floor(Math.log2(Number(count)) + 0.005);
-  return `≈ ${(Number(count) / 2 ** exponent).toFixed(2)} × ${formatPowerOfTwo(exponent)}`;
+  const mantissa = (Number(count) / 2 ** exponent).toFixed(2);
+  const power = formatPowerOfTwo(exponent);
+  return mantissa === '1.00' ? `≈ ${power}` : `≈ ${mantissa} × ${power}`;
 }

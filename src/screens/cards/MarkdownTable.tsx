@@ -1,8 +1,8 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { Prose } from '@/components/Prose';
-import { HORIZONTAL_SCROLL_PROPS } from '@/components/scrollProps';
+import { SideScrollView } from '@/components/SideScrollView';
 import { cardSurface, colors, spacing } from '@/config/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
@@ -43,10 +43,7 @@ export function MarkdownTable({ table }: { table: ASTNode }) {
   );
   return (
     <View style={styles.table}>
-      <ScrollView
-        {...HORIZONTAL_SCROLL_PROPS}
-        showsHorizontalScrollIndicator
-        contentContainerStyle={styles.fill}>
+      <SideScrollView fadeColor="surface" endPadding={CELL_PADDING} contentStyle={styles.fill}>
         <View style={styles.fill}>
           {rows.map((cells, rowIndex) => (
             <View
@@ -65,7 +62,7 @@ export function MarkdownTable({ table }: { table: ASTNode }) {
             </View>
           ))}
         </View>
-      </ScrollView>
+      </SideScrollView>
     </View>
   );
 }

@@ -96,7 +96,7 @@ export function JournalEditor({ entryId, onBack, onFinish }: JournalEditorProps)
           style={{ height: bodyHeight }}
         />
         {hasDraftWriteFailed && (
-          <Notice tone="warning">
+          <Notice tone="danger">
             This draft could not be stored. Copy it before you switch apps.
           </Notice>
         )}

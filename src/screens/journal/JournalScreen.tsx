@@ -5,6 +5,7 @@ import { useJournalStore } from '@/store/StoreContext';
 
 import { JournalEditor } from './JournalEditor';
 import { JournalList } from './JournalList';
+import { useHardwareBackGuard } from './useHardwareBackGuard';
 
 function EditorPane() {
   const entryId = useJournalStore(state => state.selectedId);
@@ -31,5 +32,6 @@ function EditorPane() {
 }
 
 export function JournalScreen() {
+  useHardwareBackGuard();
   return <SplitView list={<JournalList />} detail={<EditorPane />} />;
 }

@@ -45,11 +45,11 @@ export function useJournalEditor(entryId: string, onFinish?: () => void) {
   function saveEntry() {
     setHasTriedSave(true);
     if (title === '' || titleCheck.failure) {
-      showErrorToast('Not saved. Check the title.');
+      showErrorToast('Check the title');
     } else if (bodyCheck.failure) {
-      showErrorToast('Not saved. The details are too long.');
+      showErrorToast('Details too long');
     } else {
-      runWrite(journalStore.getState().saveEntry, 'Saved', 'Save failed. Your text is still here.');
+      runWrite(journalStore.getState().saveEntry, 'Saved', 'Save failed');
     }
   }
 
@@ -62,7 +62,6 @@ export function useJournalEditor(entryId: string, onFinish?: () => void) {
     editFields: (change: Partial<DraftFields>) =>
       journalStore.getState().editDraft(entryId, change),
     saveEntry,
-    deleteEntry: () =>
-      runWrite(journalStore.getState().deleteEntry, 'Deleted', 'Delete failed. Try again.'),
+    deleteEntry: () => runWrite(journalStore.getState().deleteEntry, 'Deleted', 'Delete failed'),
   };
 }

@@ -31,10 +31,7 @@ export function useQuestionBookmark(questionId: string) {
     }
     const isStored = await prefsStore
       .getState()
-      .update(
-        createBookmarkChange(questionId, !isSaved),
-        createBookmarkChange(questionId, isSaved)
-      );
+      .update(createBookmarkChange(questionId, !isSaved), { rollsBackOnFailure: true });
     if (!isStored) {
       showErrorToast('Bookmark not saved. Try again.');
     }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatQuantity } from '@/calculators/numbers';
 import { AppText } from '@/components/AppText';
@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
+import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/config/theme';
 import {
   fillPlaceholders,
@@ -15,25 +16,35 @@ import {
 } from '@/content/placeholders';
 import { useCopy } from '@/hooks/useCopy';
 
+interface CopyAllFooterProps {
+  snippet: string;
+  values: PlaceholderValues;
+  onShowFields(): void;
+}
+
 /** A device would accept `<NAME>` as a name or a secret, so the unfilled count stays in view. */
-export function CopyAllFooter({ snippet, values }: { snippet: string; values: PlaceholderValues }) {
+export function CopyAllFooter({ snippet, values, onShowFields }: CopyAllFooterProps) {
   const copy = useCopy();
   const unfilledCount = findPlaceholderNames(snippet).filter(
     name => getPlaceholderValue(values, name) === ''
   ).length;
   const isComplete = unfilledCount === 0;
+  const status = isComplete
+    ? 'All values filled'
+    : `${formatQuantity(unfilledCount, 'value')} unfilled`;
   const color = isComplete ? 'success' : 'warning';
   return (
     <Footer>
       <Row style={styles.row}>
-        <View style={styles.status}>
+        <Touchable
+          aria-label={`${status}. Go to your values`}
+          onPress={onShowFields}
+          style={styles.status}>
           <Icon name={isComplete ? 'circleCheck' : 'warning'} size={17} color={color} />
           <AppText variant="label" color={color}>
-            {isComplete
-              ? 'All values filled'
-              : `${formatQuantity(unfilledCount, 'value')} unfilled`}
+            {status}
           </AppText>
-        </View>
+        </Touchable>
         <Button
           variant="primary"
           icon="copy"

@@ -27,12 +27,11 @@ const PlaceholderField = memo(function PlaceholderFieldView({
   const { name, label, example, isSecret } = placeholder;
   const setValue = useRecipeStore(state => state.setValue);
   const { fontScale } = useWindowLayout();
-  const flexBasis =
-    example.length > HALF_WIDTH.characterCount ? '100%' : HALF_WIDTH.points * fontScale;
+  const width = example.length > HALF_WIDTH.characterCount ? '100%' : HALF_WIDTH.points * fontScale;
   // Android keyboards do not learn from a password field.
   const keyboardType = isSecret && Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
   return (
-    <View style={[styles.field, { flexBasis }]}>
+    <View style={[styles.field, { width }]}>
       <TextField
         label={label}
         placeholder={example}

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { type ComponentRef, memo, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -14,6 +15,7 @@ import { SourceCitation } from '@/components/SourceCitation';
 import { getById } from '@/content/getById';
 import type { PlaceholderValues } from '@/content/placeholders';
 import { RECIPES } from '@/content/recipeCatalog';
+import { useIsMotionReduced } from '@/hooks/useReducedMotion';
 import { useRecipeStore } from '@/store/StoreContext';
 
 import { CopyAllFooter } from './CopyAllFooter';
@@ -30,10 +32,16 @@ export const RecipeDetail = memo(function RecipeDetailView({
 }) {
   const recipe = getById(RECIPES, recipeId);
   const values = useRecipeStore(state => state.valuesByRecipeId[recipeId] ?? NO_VALUES);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const fieldsOffsetRef = useRef(0);
+  const isAnimated = !useIsMotionReduced();
+  const showFields = () =>
+    scrollRef.current?.scrollTo({ y: fieldsOffsetRef.current, animated: isAnimated });
+
   return (
     <>
       <DetailHeader title="Recipe" onBack={onBack} />
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <Row>
           <Badge label={recipe.category} color="accent" />
           <Badge label={recipe.platform} color="blue" />
@@ -44,7 +52,12 @@ export const RecipeDetail = memo(function RecipeDetailView({
         <Prose color="textSecondary">{recipe.description}</Prose>
         <Notice tone="warning">{recipe.warning}</Notice>
         <CodeBlock code={recipe.snippet} placeholderValues={values} />
-        <PlaceholderFields recipe={recipe} values={values} />
+        <View
+          onLayout={event => {
+            fieldsOffsetRef.current = event.nativeEvent.layout.y;
+          }}>
+          <PlaceholderFields recipe={recipe} values={values} />
+        </View>
         <Section title="Verify">
           <CodeBlock
             code={recipe.verifyCommands}
@@ -63,7 +76,7 @@ export const RecipeDetail = memo(function RecipeDetailView({
         </Section>
         <RelatedLinks links={recipe.relatedLinks} />
       </ScrollBody>
-      <CopyAllFooter snippet={recipe.snippet} values={values} />
+      <CopyAllFooter snippet={recipe.snippet} values={values} onShowFields={showFields} />
     </>
   );
 });

@@ -10,7 +10,7 @@ let storage, prefsRepo, store;
 
 const createChange = isSaved => () => ({ savedQuestionIds: isSaved ? ['a'] : [] });
 const setBookmark = isSaved =>
-  store.getState().update(createChange(isSaved), createChange(!isSaved));
+  store.getState().update(createChange(isSaved), { rollsBackOnFailure: true });
 
 beforeEach(() => {
   storage = createVersion1Storage();

@@ -5,6 +5,7 @@ import { ipv4, IPV4_BIT_COUNT } from '@/calculators/address/ipv4';
 import { getMask } from '@/calculators/address/ipv4Mask';
 import { getMaskFormats, type MaskFormat, parseMaskFormat } from '@/calculators/mask/convertMask';
 import { groupDigits } from '@/calculators/numbers';
+import { IPV4_KEYBOARD_TYPE } from '@/components/inputProps';
 import { TextField } from '@/components/TextField';
 import { useIsMotionReduced } from '@/hooks/useReducedMotion';
 
@@ -59,7 +60,7 @@ export function MaskScreen() {
       key={format}
       label={label}
       placeholder={placeholder}
-      keyboardType="numbers-and-punctuation"
+      keyboardType={IPV4_KEYBOARD_TYPE}
       value={format === input.format ? input.text : (mask?.formats[format] ?? '')}
       onChangeText={text => updateInput({ format, text })}
       failure={format === input.format ? failure : null}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IPV4_BIT_COUNT } from '@/calculators/address/ipv4';
+import { IPV4_KEYBOARD_TYPE } from '@/components/inputProps';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/config/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
@@ -27,7 +28,7 @@ export function SubnetScreen() {
         <TextField
           label="Address"
           placeholder="10.0.0.1"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={IPV4_KEYBOARD_TYPE}
           value={input.addressText}
           onChangeText={addressText => updateInput({ addressText })}
           failure={addressFailure}
@@ -37,7 +38,7 @@ export function SubnetScreen() {
         <TextField
           label="Prefix or mask"
           placeholder="/24"
-          keyboardType="numbers-and-punctuation"
+          keyboardType={IPV4_KEYBOARD_TYPE}
           readOnly={hasInlineLength}
           value={hasInlineLength ? `/${inlineLength}` : input.lengthText}
           onChangeText={lengthText => updateInput({ lengthText })}
@@ -79,5 +80,5 @@ export function SubnetScreen() {
 const styles = StyleSheet.create({
   fields: { columnGap: 10, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   field: { flexGrow: 1, flexShrink: 1 },
-  fullWidthField: { flexBasis: '100%' },
+  fullWidthField: { width: '100%' },
 });

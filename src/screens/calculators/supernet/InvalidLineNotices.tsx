@@ -27,6 +27,7 @@ export function InvalidLineNotices({ errorLines, unfinishedLines }: InvalidLineN
       {errorLines.length > 0 && (
         <Notice
           tone="danger"
+          announcement={formatQuantity(errorLines.length, 'invalid line')}
           action={errorLines.length > PREVIEW_LINE_COUNT ? showAllAction : null}>
           {errorLines.slice(0, PREVIEW_LINE_COUNT).map(({ lineNumber, text, failure }) => (
             <View key={lineNumber}>

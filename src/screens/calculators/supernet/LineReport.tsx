@@ -16,7 +16,8 @@ export function LineReport({ lineNumber, text, message, hint }: LineReportProps)
   return (
     <>
       <AppText variant="label">
-        Line {lineNumber}{' '}
+        Line {lineNumber}
+        {'  '}
         <AppText variant="code">{text.length > MAX_QUOTED_LENGTH ? `${quote}…` : quote}</AppText>
       </AppText>
       <AppText variant="secondary" color="textSecondary">

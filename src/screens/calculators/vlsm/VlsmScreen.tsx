@@ -3,6 +3,7 @@ import { formatPrefix } from '@/calculators/address/prefix';
 import { formatVlsmTable } from '@/calculators/vlsm/formatVlsmTable';
 import { MAX_ROW_COUNT } from '@/calculators/vlsm/vlsmInput';
 import { Button } from '@/components/Button';
+import { IPV4_KEYBOARD_TYPE } from '@/components/inputProps';
 import { Notice } from '@/components/Notice';
 import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
@@ -42,7 +43,7 @@ export function VlsmScreen() {
       <TextField
         label="Parent prefix"
         placeholder="10.0.0.0/22"
-        keyboardType="numbers-and-punctuation"
+        keyboardType={IPV4_KEYBOARD_TYPE}
         value={input.parentText}
         onChangeText={parentText => updateInput({ parentText })}
         failure={parentField.failure}
