@@ -21,7 +21,7 @@ export default defineConfig(({ command }) => ({
     outDir: resolvePath('../build/preview'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 2500,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
   server: { host: '127.0.0.1', port: 5173 },
   preview: { host: '127.0.0.1', port: 4173 },
