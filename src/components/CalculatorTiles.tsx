@@ -12,15 +12,19 @@ import { ListCard } from './ListCard';
 
 export function CalculatorTiles() {
   const openLink = useOpenLink();
-  const { isWide, isNarrow, isSplitView } = useWindowLayout();
+  const { isWide, isNarrow, isSplitView, isPortrait } = useWindowLayout();
   return (
-    <Grid columnCount={isWide ? 3 : 2} largeTextColumnCount={isSplitView ? 2 : 1}>
+    <Grid columnCount={isWide && !isPortrait ? 3 : 2} largeTextColumnCount={isSplitView ? 2 : 1}>
       {CALCULATORS.map(({ id, title, description, sample }) => (
         <ListCard
           key={id}
           aria-label={`${title}, ${description}`}
           onPress={() => openLink({ kind: 'calculator', id })}
-          style={[styles.tile, isNarrow && styles.narrowTile, isSplitView && styles.tallTile]}>
+          style={[
+            styles.tile,
+            isNarrow && styles.narrowTile,
+            isSplitView && isPortrait && styles.tallTile,
+          ]}>
           <IconTile name={id} />
           <AppText variant={isNarrow ? 'bodyStrong' : 'subheading'} style={styles.title}>
             {title}

@@ -1,23 +1,22 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/config/theme';
 
-import { HORIZONTAL_SCROLL_PROPS } from './scrollProps';
+import { SideScrollView } from './SideScrollView';
 
-/** A row of chips that scrolls sideways, out to the screen's padding. */
+/** A row of chips that scrolls sideways when it does not fit. */
 export function ChipRow({ children }: PropsWithChildren) {
   return (
-    <ScrollView
-      {...HORIZONTAL_SCROLL_PROPS}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}>
-      {children}
-    </ScrollView>
+    <View style={styles.row}>
+      <SideScrollView fadeColor="background" contentStyle={styles.content}>
+        {children}
+      </SideScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { flexDirection: 'row' },
+  content: { gap: spacing.sm },
 });

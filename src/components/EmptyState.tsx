@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { colors, spacing } from '@/config/theme';
+import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -35,9 +36,10 @@ function TraceIllustration({ icon }: { icon: IconName }) {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
+  const { isShort } = useWindowLayout();
   return (
-    <View style={styles.container}>
-      <TraceIllustration icon={icon} />
+    <View style={[styles.container, isShort && styles.shortContainer]}>
+      {!isShort && <TraceIllustration icon={icon} />}
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
       </AppText>
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl,
   },
+  shortContainer: { paddingVertical: spacing.sm },
   illustration: {
     alignItems: 'center',
     height: 76,

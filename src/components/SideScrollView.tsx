@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type ColorName, colors } from '@/config/theme';
 
 import { Icon } from './Icon';
-import { HORIZONTAL_SCROLL_PROPS } from './scrollProps';
 
 interface SideScrollViewProps extends PropsWithChildren {
   /** The background that the content fades into. */
@@ -31,7 +30,9 @@ export function SideScrollView({
   return (
     <View style={styles.container}>
       <ScrollView
-        {...HORIZONTAL_SCROLL_PROPS}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
         onLayout={event => updateMetrics({ viewportWidth: event.nativeEvent.layout.width })}
         onContentSizeChange={contentWidth => updateMetrics({ contentWidth })}

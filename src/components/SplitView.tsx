@@ -6,14 +6,14 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { Screen } from './Screen';
 
-/** A list screen. In the split view it also shows `detail` in a second pane. */
+/** A list screen. In the split view it also shows `detail`, if any, in a second pane. */
 export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }) {
-  const { isSplitView } = useWindowLayout();
+  const hasDetailPane = useWindowLayout().isSplitView && detail !== null;
   return (
     <Screen>
       <View style={styles.panes}>
-        <View style={isSplitView ? styles.listPane : styles.flexiblePane}>{list}</View>
-        {isSplitView && <View style={styles.flexiblePane}>{detail}</View>}
+        <View style={hasDetailPane ? styles.listPane : styles.flexiblePane}>{list}</View>
+        {hasDetailPane && <View style={styles.flexiblePane}>{detail}</View>}
       </View>
     </Screen>
   );

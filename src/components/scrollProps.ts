@@ -7,9 +7,3 @@ export const VERTICAL_SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   onScrollBeginDrag: () => Keyboard.dismiss(),
 } as const;
-
-export const HORIZONTAL_SCROLL_PROPS = {
-  horizontal: true,
-  keyboardShouldPersistTaps: 'handled',
-  showsHorizontalScrollIndicator: false,
-} as const;

@@ -1,5 +1,3 @@
-import { normalizeField } from '@/calculators/normalizeText';
-
 export type PlaceholderValues = Readonly<Record<string, string>>;
 
 export const PLACEHOLDER_PATTERN = /<[A-Z][A-Z0-9_]*>/g;
@@ -11,7 +9,7 @@ export function findPlaceholderNames(template: string): string[] {
 
 /** Returns the text to insert for `name`, on one line so that it cannot start another command. */
 export function getPlaceholderValue(values: PlaceholderValues, name: string): string {
-  return normalizeField(values[name] ?? '').replace(/[\t\r\n]+/g, ' ');
+  return (values[name] ?? '').trim().replace(/[\t-\r\u0085\u2028\u2029]+/g, ' ');
 }
 
 /** Inserts each value literally, in one pass. A placeholder with no value stays as written. */

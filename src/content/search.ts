@@ -1,7 +1,8 @@
 import { normalizeField } from '@/calculators/normalizeText';
 
+/** Backticks mark inline code and are not displayed, so they must not affect a match. */
 function foldText(text: string): string {
-  return normalizeField(text).toLowerCase().replace(/'/g, '"');
+  return normalizeField(text).toLowerCase().replace(/`/g, '');
 }
 
 /**

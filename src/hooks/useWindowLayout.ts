@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 const SPLIT_VIEW_MIN_SIDE = 600;
 const WIDE_MIN_WIDTH = 760;
 const NARROW_MAX_WIDTH = 374;
+const SHORT_MAX_HEIGHT = 480;
 const LARGE_TEXT_MIN_SCALE = 1.3;
 
 export function useWindowLayout() {
@@ -16,6 +17,8 @@ export function useWindowLayout() {
     /** Two columns of content fit side by side. */
     isWide: width >= WIDE_MIN_WIDTH && !isLargeText,
     isNarrow: width <= NARROW_MAX_WIDTH,
+    isShort: height <= SHORT_MAX_HEIGHT,
+    isPortrait: height > width,
     isLargeText,
   };
 }

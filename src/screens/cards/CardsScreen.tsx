@@ -27,12 +27,16 @@ export function CardsScreen() {
   const dailyCard = useDailyCard();
   const openCard = useOpenDetail('card', cardStore);
   const cards = searchCards(searchText).filter(({ id }) => !isStarredOnly || starredIds.has(id));
+  // On a phone, today's card would push a filter's results under the keyboard or off the screen.
+  const showsDailyCard = isSplitView || (searchText === '' && !isStarredOnly);
   const paneCardId = selectedId ?? dailyCard.id;
 
   const header = (
     <>
       <TabHeader title="Cards" subtitle="One deep concept a day" />
-      <DailyCardPreview card={dailyCard} onPress={() => openCard(dailyCard.id)} />
+      {showsDailyCard && (
+        <DailyCardPreview card={dailyCard} onPress={() => openCard(dailyCard.id)} />
+      )}
       <StorageNotice
         subject="Your stars"
         status={status}

@@ -1,28 +1,40 @@
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextStyle, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
-import { Prose } from '@/components/Prose';
+import { AppText } from '@/components/AppText';
 import { SideScrollView } from '@/components/SideScrollView';
-import { cardSurface, colors, spacing } from '@/config/theme';
+import { cardSurface, colors, fonts, spacing } from '@/config/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 /** An upper bound for the average character width of the cell font. */
 const CHARACTER_WIDTH = 8.6;
 const CELL_PADDING = 10;
 
-/** Returns a cell's text in the form that `Prose` draws. */
+const SPAN_STYLES: Record<string, TextStyle> = {
+  strong: { color: colors.accentText, fontFamily: fonts.semiBold },
+  em: { fontFamily: fonts.italic },
+  code_inline: { fontFamily: fonts.mono, fontSize: 13 },
+};
+
 function extractText(node: ASTNode): string {
-  if (node.type === 'code_inline') {
-    return `\`${node.content}\``;
+  return node.children.length > 0 ? node.children.map(extractText).join('') : node.content;
+}
+
+function renderSpan(node: ASTNode): ReactNode {
+  if (node.type === 'text') {
+    return node.content;
   }
-  return node.type === 'text' ? node.content : node.children.map(extractText).join('');
+  return (
+    <Text key={node.key} style={SPAN_STYLES[node.type]}>
+      {node.children.length > 0 ? node.children.map(renderSpan) : node.content}
+    </Text>
+  );
 }
 
 /** A column is at least as wide as its longest word, so an address never breaks. */
 function measureColumn(cells: readonly string[], fontScale: number) {
-  const wordLengths = cells
-    .flatMap(cell => cell.replace(/`/g, '').split(' '))
-    .map(word => word.length);
+  const wordLengths = cells.flatMap(cell => cell.split(' ')).map(word => word.length);
   return {
     flexGrow: Math.max(...cells.map(cell => cell.length)),
     width: Math.max(...wordLengths) * CHARACTER_WIDTH * fontScale + 2 * CELL_PADDING,
@@ -32,14 +44,9 @@ function measureColumn(cells: readonly string[], fontScale: number) {
 /** Fills the width, and scrolls sideways when its columns cannot fit. */
 export function MarkdownTable({ table }: { table: ASTNode }) {
   const { fontScale } = useWindowLayout();
-  const rows = table.children
-    .flatMap(section => section.children)
-    .map(row => row.children.map(extractText));
+  const rows = table.children.flatMap(section => section.children).map(row => row.children);
   const columnStyles = (rows[0] ?? []).map((_, column) =>
-    measureColumn(
-      rows.map(row => row[column] ?? ''),
-      fontScale
-    )
+    measureColumn(rows.flatMap(row => row[column] ?? []).map(extractText), fontScale)
   );
   return (
     <View style={styles.table}>
@@ -51,13 +58,13 @@ export function MarkdownTable({ table }: { table: ASTNode }) {
               accessible
               style={[styles.row, rowIndex === 0 ? styles.headerRow : styles.bodyRow]}>
               {cells.map((cell, column) => (
-                <Prose
+                <AppText
                   key={column}
                   variant={rowIndex === 0 ? 'label' : 'secondary'}
                   color={rowIndex === 0 ? 'textSecondary' : 'text'}
                   style={[styles.cell, columnStyles[column]]}>
-                  {cell}
-                </Prose>
+                  {cell.children.map(renderSpan)}
+                </AppText>
               ))}
             </View>
           ))}

@@ -7,31 +7,21 @@ import { JournalEditor } from './JournalEditor';
 import { JournalList } from './JournalList';
 import { useHardwareBackGuard } from './useHardwareBackGuard';
 
-function EditorPane() {
-  const entryId = useJournalStore(state => state.selectedId);
-  const isOpen = useJournalStore(
-    state => entryId !== null && selectEditorFields(state, entryId) !== undefined
+export function JournalScreen() {
+  useHardwareBackGuard();
+  const openEntryId = useJournalStore(state =>
+    state.selectedId === null ? undefined : selectEditorFields(state, state.selectedId)?.id
   );
   const hasEntries = useJournalStore(state => state.entries.length > 0);
-  if (entryId !== null && isOpen) {
-    return <JournalEditor key={entryId} entryId={entryId} />;
-  }
-  return hasEntries ? (
+  // An empty journal has nothing to pick, so its empty state takes the whole width.
+  const prompt = hasEntries ? (
     <EmptyState
       icon="journal"
       title="Pick an entry"
       message="Read or edit it here, or start a new one."
     />
-  ) : (
-    <EmptyState
-      icon="playbook"
-      title="Log as you go"
-      message="Entries open here. A playbook can also write its path into one for you."
-    />
-  );
-}
-
-export function JournalScreen() {
-  useHardwareBackGuard();
-  return <SplitView list={<JournalList />} detail={<EditorPane />} />;
+  ) : null;
+  const detail =
+    openEntryId === undefined ? prompt : <JournalEditor key={openEntryId} entryId={openEntryId} />;
+  return <SplitView list={<JournalList />} detail={detail} />;
 }

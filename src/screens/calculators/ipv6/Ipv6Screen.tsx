@@ -5,7 +5,7 @@ import { parseIpv6Input } from '@/calculators/ipv6/ipv6Input';
 import { TextField } from '@/components/TextField';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, InputAndResults } from '../parts/CalculatorLayout';
+import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
 import { formatReport } from '../parts/ResultRow';
 import { parseField, useCalculatorInput } from '../useCalculatorInput';
 import { describeIpv6 } from './describeIpv6';
@@ -29,37 +29,36 @@ export function Ipv6Screen() {
     ...(eui64 ? listEui64Results(eui64) : []),
   ];
 
+  const addressColumn = (
+    <>
+      <TextField
+        label="Address"
+        placeholder="2001:db8::1/64"
+        keyboardType="ascii-capable"
+        value={addressText}
+        onChangeText={text => updateInput({ addressText: text })}
+        failure={addressField.failure}
+        style={addressText.length > LONG_ADDRESS_LENGTH && styles.longAddress}
+      />
+      {address && <Ipv6Results description={address} />}
+    </>
+  );
+
   return (
     <CalculatorLayout
       calculatorId="ipv6"
       buildReport={results.length > 0 ? () => formatReport(results) : null}>
-      <InputAndResults
-        input={
-          <TextField
-            label="Address"
-            placeholder="2001:db8::1/64"
-            keyboardType="ascii-capable"
-            value={addressText}
-            onChangeText={text => updateInput({ addressText: text })}
-            failure={addressField.failure}
-            style={addressText.length > LONG_ADDRESS_LENGTH && styles.longAddress}
-          />
-        }>
-        {address && <Ipv6Results description={address} />}
-      </InputAndResults>
-      <InputAndResults
-        input={
-          <TextField
-            label="MAC address (optional)"
-            placeholder="0000.5e00.5301"
-            keyboardType="ascii-capable"
-            value={macText}
-            onChangeText={text => updateInput({ macText: text })}
-            failure={macField.failure}
-          />
-        }>
+      <CalculatorColumns input={addressColumn}>
+        <TextField
+          label="MAC address (optional)"
+          placeholder="0000.5e00.5301"
+          keyboardType="ascii-capable"
+          value={macText}
+          onChangeText={text => updateInput({ macText: text })}
+          failure={macField.failure}
+        />
         {eui64 && <Eui64Results eui64={eui64} />}
-      </InputAndResults>
+      </CalculatorColumns>
       {results.length === 0 && (
         <CalculatorEmptyState
           calculatorId="ipv6"

@@ -84,8 +84,8 @@ export function CalculatorLayout({
   );
 }
 
-/** Results follow their input, or sit beside it in a wide window. */
-export function InputAndResults({ input, children }: PropsWithChildren<{ input: ReactNode }>) {
+/** `children` follow `input`, or sit beside it in a wide window. */
+export function CalculatorColumns({ input, children }: PropsWithChildren<{ input: ReactNode }>) {
   const { isWide } = useWindowLayout();
   const columnStyle = [styles.column, isWide && styles.wideColumn];
   return (
