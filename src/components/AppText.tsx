@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, colors, type TextVariant, typography } from '@/config/theme';
@@ -12,9 +13,15 @@ export function AppText({ variant = 'body', color = 'text', style, ...textProps 
 }
 
 /** A colored run inside an `AppText`. It inherits the font. */
-export function TextSpan({ color, children }: { color: ColorName; children: string }) {
+export const TextSpan = memo(function TextSpanView({
+  color,
+  children,
+}: {
+  color: ColorName;
+  children: string;
+}) {
   return <Text style={colorStyles[color]}>{children}</Text>;
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
 

@@ -1,10 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, getTint, radii } from '@/config/theme';
 
 import { AppText } from './AppText';
 
-export function Badge({ label, color }: { label: string; color: ColorName }) {
+export const Badge = memo(function BadgeView({
+  label,
+  color,
+}: {
+  label: string;
+  color: ColorName;
+}) {
   return (
     <View style={[styles.badge, { backgroundColor: getTint(color) }]}>
       <AppText variant="badge" color={color}>
@@ -12,7 +19,7 @@ export function Badge({ label, color }: { label: string; color: ColorName }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { borderRadius: radii.pill, maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3 },

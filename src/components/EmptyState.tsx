@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
@@ -15,7 +16,7 @@ interface EmptyStateProps {
   action?: { label: string; icon?: IconName; onPress(): void };
 }
 
-function TraceIllustration({ icon }: { icon: IconName }) {
+const TraceIllustration = memo(function TraceIllustrationView({ icon }: { icon: IconName }) {
   return (
     <View aria-hidden style={styles.illustration}>
       <Svg width={224} height={76} style={StyleSheet.absoluteFill}>
@@ -33,7 +34,7 @@ function TraceIllustration({ icon }: { icon: IconName }) {
       </View>
     </View>
   );
-}
+});
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
   const { isShort } = useWindowLayout();

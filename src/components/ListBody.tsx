@@ -12,7 +12,7 @@ import { VERTICAL_SCROLL_PROPS } from './scrollProps';
 interface ListBodyProps<Item> {
   items: readonly Item[];
   renderItem: ListRenderItem<Item>;
-  getKey?(item: Item, index: number): string;
+
   /** About one screen of rows. */
   initialRowCount: number;
   header?: ReactElement;
@@ -24,11 +24,16 @@ interface ListBodyProps<Item> {
   revealedIndex?: number;
 }
 
+/** Rows hold no state, so keying them by index lets a filter update them in place of remounting. */
+function getRowKey(_item: unknown, index: number): string {
+  return String(index);
+}
+
 /** A virtualized list in the content column. */
 export function ListBody<Item>({
   items,
   renderItem,
-  getKey,
+
   initialRowCount,
   header,
   isHeaderPinnable,
@@ -49,7 +54,7 @@ export function ListBody<Item>({
         {...scrollToRowProps}
         data={items}
         renderItem={renderItem}
-        keyExtractor={getKey}
+        keyExtractor={getRowKey}
         initialNumToRender={initialRowCount}
         maxToRenderPerBatch={initialRowCount}
         windowSize={3}

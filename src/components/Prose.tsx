@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { fonts, typography } from '@/config/theme';
@@ -10,7 +11,10 @@ export function removeBackticks(text: string): string {
 }
 
 /** Bundled prose, in which `backticks` mark monospaced commands. */
-export function Prose({ children, ...textProps }: AppTextProps & { children: string }) {
+export const Prose = memo(function ProseView({
+  children,
+  ...textProps
+}: AppTextProps & { children: string }) {
   // Plex Mono looks larger than Inter at the same size.
   const codeSize = { fontSize: typography[textProps.variant ?? 'body'].fontSize - 1 };
   return (
@@ -26,7 +30,7 @@ export function Prose({ children, ...textProps }: AppTextProps & { children: str
       )}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   code: { fontFamily: fonts.mono },

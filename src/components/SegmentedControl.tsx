@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fonts, insetSurface, selectedSurface, spacing } from '@/config/theme';
@@ -20,7 +21,7 @@ interface SegmentedControlProps<Value> {
   isDisabled?: boolean;
 }
 
-export function SegmentedControl<Value>({
+function SegmentedControlView<Value>({
   label,
   segments,
   value,
@@ -59,6 +60,9 @@ export function SegmentedControl<Value>({
     </View>
   );
 }
+
+// `memo` drops the type parameter, and the assertion restores it.
+export const SegmentedControl = memo(SegmentedControlView) as typeof SegmentedControlView;
 
 const styles = StyleSheet.create({
   control: { ...insetSurface, overflow: 'hidden' },

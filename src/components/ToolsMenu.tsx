@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { CALCULATORS } from '@/content/calculatorCatalog';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -7,7 +7,7 @@ import { BottomSheet } from './BottomSheet';
 import { Chip } from './Chip';
 import { LinkRow } from './LinkRow';
 
-export function ToolsMenu() {
+export const ToolsMenu = memo(function ToolsMenuView() {
   const navigation = useRootNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const closeMenu = () => setIsOpen(false);
@@ -41,4 +41,4 @@ export function ToolsMenu() {
       )}
     </>
   );
-}
+});

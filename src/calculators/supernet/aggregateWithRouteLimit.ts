@@ -107,7 +107,11 @@ export function aggregateWithRouteLimit<A extends Address>(
   if (!Number.isInteger(routeLimit) || routeLimit < 1) {
     throw new RangeError(`routeLimit must be an integer of at least 1, received ${routeLimit}`);
   }
-  const root = buildTrie(family, aggregateExactly(family, prefixes), routeLimit);
+  const exactPrefixes = aggregateExactly(family, prefixes);
+  if (exactPrefixes.length <= routeLimit) {
+    return exactPrefixes.map(prefix => ({ prefix, excessAddressCount: family.zero }));
+  }
+  const root = buildTrie(family, exactPrefixes, routeLimit);
   // Excess never rises with the route count, so the last count is the least.
   const leastExcess = root.excessCounts[root.excessCounts.length - 1]!;
   return collectRoutes(root, root.excessCounts.indexOf(leastExcess) + 1);

@@ -22,11 +22,16 @@ import { CardRow } from './CardRow';
 export function CardsScreen() {
   const { cardStore } = useStores();
   const { isSplitView } = useWindowLayout();
-  const { status, unreadableCount, starredIds, searchText, isStarredOnly, selectedId, load } =
-    useCardStore(state => state);
+  const status = useCardStore(state => state.status);
+  const unreadableCount = useCardStore(state => state.unreadableCount);
+  const searchText = useCardStore(state => state.searchText);
+  const selectedId = useCardStore(state => state.selectedId);
+  // A star changes the list only under "Starred only"; otherwise it renders its own toggle alone.
+  const listedIds = useCardStore(state => (state.isStarredOnly ? state.starredIds : null));
+  const isStarredOnly = listedIds !== null;
   const dailyCard = useDailyCard();
   const openCard = useOpenDetail('card', cardStore);
-  const cards = searchCards(searchText).filter(({ id }) => !isStarredOnly || starredIds.has(id));
+  const cards = searchCards(searchText).filter(({ id }) => !isStarredOnly || listedIds.has(id));
   // On a phone, today's card would push a filter's results under the keyboard or off the screen.
   const showsDailyCard = isSplitView || (searchText === '' && !isStarredOnly);
   const paneCardId = selectedId ?? dailyCard.id;
@@ -41,7 +46,7 @@ export function CardsScreen() {
         subject="Your stars"
         status={status}
         unreadableCount={unreadableCount}
-        onRetry={load}
+        onRetry={cardStore.getState().load}
       />
       <Row style={styles.filters}>
         <SearchField

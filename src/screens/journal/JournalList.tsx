@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -50,7 +50,8 @@ export function JournalList() {
   const { openEntry } = useOpenEntry();
   const today = useToday();
   const allEntries = useJournalStore(state => state.entries);
-  const searchText = useJournalStore(state => state.searchText);
+  // A keystroke is drawn first and the journal is searched after it.
+  const searchText = useDeferredValue(useJournalStore(state => state.searchText));
   const tagFilter = useJournalStore(state => state.tagFilter);
   const selectedId = useJournalStore(state => state.selectedId);
   const lastSavedId = useJournalStore(state => state.lastSavedId);

@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { BelowFold } from '@/components/BelowFold';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
@@ -100,7 +101,9 @@ export const QuestionBody = memo(function QuestionBodyView({
           <View onLayout={handleExplanationLayout}>
             <Explanation question={question} />
           </View>
-          <RelatedLinks links={question.relatedLinks} />
+          <BelowFold>
+            <RelatedLinks links={question.relatedLinks} />
+          </BelowFold>
         </>
       )}
     </ScrollBody>

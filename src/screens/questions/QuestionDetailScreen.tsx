@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import { Screen } from '@/components/Screen';
 import type { RootScreenProps } from '@/navigation/types';
@@ -8,16 +8,13 @@ import { QuestionDetail } from './QuestionDetail';
 import { useRememberQuestion } from './useRememberQuestion';
 
 export function QuestionDetailScreen({ navigation, route }: RootScreenProps<'QuestionDetail'>) {
-  const { questionId } = route.params;
+  // `setParams` would render the whole navigator on every Previous and Next.
+  const [questionId, setQuestionId] = useState(route.params.questionId);
   const rememberQuestion = useRememberQuestion();
   useFocusEffect(useCallback(() => rememberQuestion(questionId), [rememberQuestion, questionId]));
   return (
     <Screen>
-      <QuestionDetail
-        questionId={questionId}
-        onMove={id => navigation.setParams({ questionId: id })}
-        onBack={navigation.goBack}
-      />
+      <QuestionDetail questionId={questionId} onMove={setQuestionId} onBack={navigation.goBack} />
     </Screen>
   );
 }

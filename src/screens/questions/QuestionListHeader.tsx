@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { formatQuantity } from '@/calculators/numbers';
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Row';
@@ -26,6 +28,11 @@ const DIFFICULTY_SEGMENTS: readonly Segment<string | null>[] = [
 
 export function QuestionListHeader(listState: QuestionListState) {
   const { questions, filters, searchText, setSearchText, updateFilters } = listState;
+  const setTrack = useCallback((track: string | null) => updateFilters({ track }), [updateFilters]);
+  const setDifficulty = useCallback(
+    (difficulty: string | null) => updateFilters({ difficulty }),
+    [updateFilters]
+  );
   const total = formatQuantity(QUESTIONS.length, 'question');
   return (
     <>
@@ -49,13 +56,13 @@ export function QuestionListHeader(listState: QuestionListState) {
         label="Track"
         segments={TRACK_SEGMENTS}
         value={filters.track}
-        onChange={track => updateFilters({ track })}
+        onChange={setTrack}
       />
       <SegmentedControl
         label="Difficulty"
         segments={DIFFICULTY_SEGMENTS}
         value={filters.difficulty}
-        onChange={difficulty => updateFilters({ difficulty })}
+        onChange={setDifficulty}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -22,7 +23,13 @@ export function describeQuestionMeta({ track, topic, difficulty }: Question): st
 }
 
 /** The track badge, the topic and the difficulty meter. */
-export function QuestionMeta({ question, isSaved }: { question: Question; isSaved?: boolean }) {
+export const QuestionMeta = memo(function QuestionMetaView({
+  question,
+  isSaved,
+}: {
+  question: Question;
+  isSaved?: boolean;
+}) {
   const difficulty = getById(DIFFICULTIES, question.difficulty);
   const level = DIFFICULTIES.indexOf(difficulty);
   return (
@@ -45,7 +52,7 @@ export function QuestionMeta({ question, isSaved }: { question: Question; isSave
       </View>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   meta: { columnGap: 6 },

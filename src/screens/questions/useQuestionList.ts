@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import type { QuestionFilters } from '@/services/records';
 import { usePrefsStore, useQuestionStore, useStores } from '@/store/StoreContext';
@@ -25,11 +25,18 @@ export function useQuestionList() {
   );
 
   const setSearchText = (text: string) => questionStore.setState({ searchText: text });
-  const updateFilters = (change: Partial<QuestionFilters>) => {
-    const lastQuestionFilters = normalizeFilters({ ...filters, ...change });
-    questionStore.setState({ retainedId: null });
-    prefsStore.getState().update(() => ({ lastQuestionFilters }));
-  };
+  const updateFilters = useCallback(
+    (change: Partial<QuestionFilters>) => {
+      const { prefs, update } = prefsStore.getState();
+      const lastQuestionFilters = normalizeFilters({
+        ...normalizeFilters(prefs.lastQuestionFilters),
+        ...change,
+      });
+      questionStore.setState({ retainedId: null });
+      update(() => ({ lastQuestionFilters }));
+    },
+    [prefsStore, questionStore]
+  );
   const resetFilters = () => {
     setSearchText('');
     updateFilters(NO_FILTERS);

@@ -3,6 +3,7 @@ import { type ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { BelowFold } from '@/components/BelowFold';
 import { CodeBlock } from '@/components/CodeBlock';
 import { DetailHeader } from '@/components/DetailHeader';
 import { Notice } from '@/components/Notice';
@@ -58,23 +59,29 @@ export const RecipeDetail = memo(function RecipeDetailView({
           }}>
           <PlaceholderFields recipe={recipe} values={values} />
         </View>
-        <Section title="Verify">
-          <CodeBlock
-            code={recipe.verifyCommands}
-            placeholderValues={values}
-            copyLabel="Copy verify commands"
-          />
-        </Section>
-        <Section title="Roll back">
-          <CodeBlock code={recipe.rollback} placeholderValues={values} copyLabel="Copy rollback" />
-        </Section>
-        <Section title="Notes">
-          {recipe.notes.split('\n\n').map(paragraph => (
-            <Prose key={paragraph}>{paragraph}</Prose>
-          ))}
-          <SourceCitation citation={recipe.sourceCitation} />
-        </Section>
-        <RelatedLinks links={recipe.relatedLinks} />
+        <BelowFold>
+          <Section title="Verify">
+            <CodeBlock
+              code={recipe.verifyCommands}
+              placeholderValues={values}
+              copyLabel="Copy verify commands"
+            />
+          </Section>
+          <Section title="Roll back">
+            <CodeBlock
+              code={recipe.rollback}
+              placeholderValues={values}
+              copyLabel="Copy rollback"
+            />
+          </Section>
+          <Section title="Notes">
+            {recipe.notes.split('\n\n').map(paragraph => (
+              <Prose key={paragraph}>{paragraph}</Prose>
+            ))}
+            <SourceCitation citation={recipe.sourceCitation} />
+          </Section>
+          <RelatedLinks links={recipe.relatedLinks} />
+        </BelowFold>
       </ScrollBody>
       <CopyAllFooter snippet={recipe.snippet} values={values} onShowFields={showFields} />
     </>

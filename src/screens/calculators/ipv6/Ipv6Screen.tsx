@@ -5,7 +5,7 @@ import { parseIpv6Input } from '@/calculators/ipv6/ipv6Input';
 import { TextField } from '@/components/TextField';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
+import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { formatReport } from '../parts/ResultRow';
 import { parseField, useCalculatorInput } from '../useCalculatorInput';
 import { describeIpv6 } from './describeIpv6';

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ipv4 } from '@/calculators/address/ipv4';
+import { ipv4, IPV4_BIT_COUNT } from '@/calculators/address/ipv4';
 import { IPV4_PREFIX_LENGTHS } from '@/calculators/address/ipv4Mask';
 import { getMaskFormats } from '@/calculators/mask/convertMask';
 import { groupDigits } from '@/calculators/numbers';
 import { AppText } from '@/components/AppText';
-import { RowGroup } from '@/components/RowGroup';
+import { GroupedRow } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { Touchable } from '@/components/Touchable';
 import { type ColorName, colors, spacing, type TextVariant } from '@/config/theme';
@@ -52,17 +52,19 @@ const ReferenceRow = memo(function ReferenceRowView({
   const { isNarrow } = useWindowLayout();
   const { prefix, mask, wildcard } = getMaskFormats(length);
   return (
-    <Touchable
-      aria-label={`Use ${prefix}, mask ${mask}, wildcard ${wildcard}`}
-      aria-selected={isSelected}
-      onPress={() => onSelect(length)}
-      style={[styles.row, isSelected && styles.selectedRow]}>
-      <Cells
-        texts={[prefix, mask, wildcard, groupDigits(ipv4.getBlockSize(length))]}
-        variant={isNarrow ? 'codeCaption' : 'code'}
-        color={isSelected ? 'accentText' : 'text'}
-      />
-    </Touchable>
+    <GroupedRow isFirst={false} isLast={length === IPV4_BIT_COUNT}>
+      <Touchable
+        aria-label={`Use ${prefix}, mask ${mask}, wildcard ${wildcard}`}
+        aria-selected={isSelected}
+        onPress={() => onSelect(length)}
+        style={[styles.row, isSelected && styles.selectedRow]}>
+        <Cells
+          texts={[prefix, mask, wildcard, groupDigits(ipv4.getBlockSize(length))]}
+          variant={isNarrow ? 'codeCaption' : 'code'}
+          color={isSelected ? 'accentText' : 'text'}
+        />
+      </Touchable>
+    </GroupedRow>
   );
 });
 
@@ -75,10 +77,12 @@ export function MaskReferenceTable({
 }) {
   return (
     <Section title="Reference">
-      <RowGroup>
-        <View aria-hidden style={styles.headingRow}>
-          <Cells texts={HEADINGS} variant="badge" color="textMuted" />
-        </View>
+      <View>
+        <GroupedRow isFirst isLast={false}>
+          <View aria-hidden style={styles.headingRow}>
+            <Cells texts={HEADINGS} variant="badge" color="textMuted" />
+          </View>
+        </GroupedRow>
         {IPV4_PREFIX_LENGTHS.map(length => (
           <ReferenceRow
             key={length}
@@ -87,7 +91,7 @@ export function MaskReferenceTable({
             onSelect={onSelect}
           />
         ))}
-      </RowGroup>
+      </View>
     </Section>
   );
 }

@@ -8,7 +8,7 @@ import { spacing } from '@/config/theme';
 import { INITIAL_CALCULATOR_INPUTS } from '@/store/calculatorStore';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
+import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { PrimaryResult } from '../parts/PrimaryResult';
 import { ResultList } from '../parts/ResultRow';
 import { MtuConfigSections } from './MtuConfigSections';
@@ -34,10 +34,7 @@ export function MtuScreen() {
           </AppText>
         }
       />
-      <ProfilePicker
-        profileId={input.profileId}
-        onChange={profileId => updateInput({ profileId })}
-      />
+      <ProfilePicker profileId={input.profileId} onChange={updateInput} />
       <ProfileOptions profileId={input.profileId} options={options} onChange={updateOptions} />
     </>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TunnelProfileId } from '@/calculators/mtu/tunnelHeaders';
@@ -9,10 +10,13 @@ import { TUNNEL_PROFILES } from '@/content/tunnelProfileCatalog';
 
 interface ProfilePickerProps {
   profileId: TunnelProfileId;
-  onChange(profileId: TunnelProfileId): void;
+  onChange(change: { profileId: TunnelProfileId }): void;
 }
 
-export function ProfilePicker({ profileId, onChange }: ProfilePickerProps) {
+export const ProfilePicker = memo(function ProfilePickerView({
+  profileId,
+  onChange,
+}: ProfilePickerProps) {
   return (
     <View role="radiogroup" aria-label="Tunnel profile" style={styles.picker}>
       <AppText variant="label" color="textSecondary">
@@ -25,14 +29,14 @@ export function ProfilePicker({ profileId, onChange }: ProfilePickerProps) {
             role="radio"
             label={label}
             isSelected={id === profileId}
-            onPress={() => onChange(id)}
+            onPress={() => onChange({ profileId: id })}
             style={styles.option}
           />
         ))}
       </Grid>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   picker: { gap: 6 },

@@ -8,7 +8,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { BitDiagram } from '../parts/BitDiagram';
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
+import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { PrimaryResult } from '../parts/PrimaryResult';
 import { ResultList } from '../parts/ResultRow';
 import { useSubnet } from './useSubnet';

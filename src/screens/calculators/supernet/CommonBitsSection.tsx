@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SupernetSummary } from '@/calculators/supernet/summarizePrefixes';
@@ -17,7 +18,11 @@ function getFirstShownBit({ family, supernet }: SupernetSummary): number {
   return Math.min(groupIndex * GROUP_BIT_COUNT, family.bitCount - DIAGRAM_BIT_COUNT);
 }
 
-export function CommonBitsSection({ summary }: { summary: SupernetSummary }) {
+export const CommonBitsSection = memo(function CommonBitsSectionView({
+  summary,
+}: {
+  summary: SupernetSummary;
+}) {
   const { family, supernet, lowestAddress, highestAddress } = summary;
   const isIpv6 = family.name === 'IPv6';
   const firstBit = getFirstShownBit(summary);
@@ -46,7 +51,7 @@ export function CommonBitsSection({ summary }: { summary: SupernetSummary }) {
       </Panel>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs },

@@ -16,8 +16,6 @@ import { getById } from '@/content/getById';
 import { useCopy } from '@/hooks/useCopy';
 import type { CalculatorInputs } from '@/store/calculatorStore';
 
-import { useCalculatorInput } from '../useCalculatorInput';
-
 const PREVIEW_LINE_COUNT = 8;
 
 const SOURCE_SEGMENTS = [
@@ -51,11 +49,15 @@ const CONFIG_KINDS: readonly { id: ConfigKind; label: string; note: string }[] =
 
 type ConfigChoice = Pick<CalculatorInputs['supernet'], 'configSource' | 'configKind'>;
 
+interface ConfigPickersProps extends ConfigChoice {
+  onChange(change: Partial<ConfigChoice>): void;
+}
+
 const ConfigPickers = memo(function ConfigPickersView({
   configSource,
   configKind,
   onChange,
-}: ConfigChoice & { onChange(change: Partial<ConfigChoice>): void }) {
+}: ConfigPickersProps) {
   return (
     <>
       <SegmentedControl
@@ -79,15 +81,22 @@ const ConfigPickers = memo(function ConfigPickersView({
   );
 });
 
-interface ConfigSectionProps {
+interface ConfigSectionProps extends ConfigPickersProps {
   prefixList: PrefixList;
   summary: SupernetSummary;
   routes: readonly SummaryRoute[];
 }
 
-export function ConfigSection({ prefixList, summary, routes }: ConfigSectionProps) {
+export const ConfigSection = memo(function ConfigSectionView({
+  prefixList,
+  summary,
+  routes,
+  configSource,
+  configKind,
+  onChange,
+}: ConfigSectionProps) {
   const copy = useCopy();
-  const [{ configSource, configKind }, updateInput] = useCalculatorInput('supernet');
+
   const [isExpanded, setIsExpanded] = useState(false);
   const sourceRoutes =
     configSource === 'supernet'
@@ -112,7 +121,7 @@ export function ConfigSection({ prefixList, summary, routes }: ConfigSectionProp
         accessibilityLabel: 'Copy configuration',
         onPress: () => copy(lines.join('\n')),
       }}>
-      <ConfigPickers configSource={configSource} configKind={configKind} onChange={updateInput} />
+      <ConfigPickers configSource={configSource} configKind={configKind} onChange={onChange} />
       {discardsExcess && (
         <Notice tone="warning">
           This routes the extra addresses to `Null0` unless they have a longer route. If any are in
@@ -132,4 +141,4 @@ export function ConfigSection({ prefixList, summary, routes }: ConfigSectionProp
       </Prose>
     </Section>
   );
-}
+});

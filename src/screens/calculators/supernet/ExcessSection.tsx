@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { groupDigits } from '@/calculators/numbers';
 import type { SupernetSummary } from '@/calculators/supernet/summarizePrefixes';
 import { RowGroup } from '@/components/RowGroup';
@@ -8,7 +10,7 @@ import { useCopyPrefixes } from '../useCopyPrefixes';
 import { FooterRow } from './FooterRow';
 import { PREVIEW_ROW_COUNT } from './useShowAll';
 
-export function ExcessSection({
+export const ExcessSection = memo(function ExcessSectionView({
   summary: { family, excessPrefixes },
 }: {
   summary: SupernetSummary;
@@ -38,4 +40,4 @@ export function ExcessSection({
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -9,7 +10,13 @@ import type { SupernetListKind } from '@/navigation/types';
 import { useShowAll } from './useShowAll';
 
 /** The last row of a shortened list. It opens the whole list. */
-export function FooterRow({ label, listKind }: { label: string; listKind: SupernetListKind }) {
+export const FooterRow = memo(function FooterRowView({
+  label,
+  listKind,
+}: {
+  label: string;
+  listKind: SupernetListKind;
+}) {
   const showAll = useShowAll();
   return (
     <Touchable aria-label={label} onPress={() => showAll(listKind)} style={styles.row}>
@@ -19,7 +26,7 @@ export function FooterRow({ label, listKind }: { label: string; listKind: Supern
       <Icon name="chevronRight" size={18} color="accentText" />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { getPrefixKey, type Prefix } from '@/calculators/address/prefix';
 import { formatQuantity, groupDigits } from '@/calculators/numbers';
 import type { PrefixEntry } from '@/calculators/prefixList/parsePrefixList';
@@ -35,7 +37,11 @@ function selectPreviewEntries({
   return entries.filter(entry => previewEntries.has(entry));
 }
 
-export function ReadingSection({ analysis, checkOverrides, onCheckChange }: ReadingSectionProps) {
+export const ReadingSection = memo(function ReadingSectionView({
+  analysis,
+  checkOverrides,
+  onCheckChange,
+}: ReadingSectionProps) {
   const { entries, skippedLines } = analysis.prefixList;
   if (entries.length + skippedLines.length === 0) {
     return null;
@@ -61,4 +67,4 @@ export function ReadingSection({ analysis, checkOverrides, onCheckChange }: Read
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddressCount } from '@/calculators/address/addressCount';
@@ -42,7 +43,7 @@ function getCardLabel({ prefixList }: ListAnalysis): string {
   return `Supernet of the ${formatQuantity(validLineCount, 'valid line')} only`;
 }
 
-export function SupernetCard({
+export const SupernetCard = memo(function SupernetCardView({
   analysis,
   summary,
 }: {
@@ -83,7 +84,7 @@ export function SupernetCard({
       )}
     </PrimaryResult>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { gap: 6 },

@@ -36,7 +36,7 @@ function GroupedList<Item>({
   return (
     <ListBody
       items={items}
-      getKey={(_item, index) => String(index)}
+
       initialRowCount={16}
       renderItem={({ item, index }) => (
         <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>

@@ -4,7 +4,7 @@ import { Notice } from '@/components/Notice';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
+import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { CommonBitsSection } from './CommonBitsSection';
 import { ConfigSection } from './ConfigSection';
 import { CountNotice } from './CountNotice';
@@ -33,6 +33,8 @@ export function SupernetScreen() {
     updateInput,
     setInputText,
     setChecked,
+    setRouteLimit,
+    isBlank,
     limitMessage,
     analysis,
     routeLimit,
@@ -44,7 +46,7 @@ export function SupernetScreen() {
   const invalidLines = analysis?.prefixList.invalidLines ?? [];
   const unfinishedLines = invalidLines.filter(line => isTyping && line.failure.isIncomplete);
   const errorLines = invalidLines.filter(line => !(isTyping && line.failure.isIncomplete));
-  const isBlank = input.inputText.trim() === '';
+
   const reading = analysis && (
     <ReadingSection
       analysis={analysis}
@@ -106,10 +108,17 @@ export function SupernetScreen() {
               summary={summary}
               routes={routes}
               routeLimit={routeLimit}
-              onRouteLimitChange={limit => updateInput({ routeLimit: limit })}
+              onRouteLimitChange={setRouteLimit}
             />
             {!isWide && commonBits}
-            <ConfigSection prefixList={analysis.prefixList} summary={summary} routes={routes} />
+            <ConfigSection
+              prefixList={analysis.prefixList}
+              summary={summary}
+              routes={routes}
+              configSource={input.configSource}
+              configKind={input.configKind}
+              onChange={updateInput}
+            />
           </>
         )}
       </CalculatorColumns>

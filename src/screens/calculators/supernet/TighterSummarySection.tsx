@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatAddressCount } from '@/calculators/address/addressCount';
@@ -26,7 +27,7 @@ interface TighterSummarySectionProps {
   onRouteLimitChange(routeLimit: number | null): void;
 }
 
-export function TighterSummarySection({
+export const TighterSummarySection = memo(function TighterSummarySectionView({
   summary,
   routes,
   routeLimit,
@@ -90,7 +91,7 @@ export function TighterSummarySection({
       </RowGroup>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.md, padding: spacing.lg },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { formatMask, formatWildcard } from '@/calculators/address/ipv4Mask';
 import { formatPrefix } from '@/calculators/address/prefix';
 import type { SupernetSummary } from '@/calculators/supernet/summarizePrefixes';
@@ -14,10 +16,14 @@ function listMaskResults({ family, supernet }: SupernetSummary): Result[] {
     : [];
 }
 
-export function MaskResults({ summary }: { summary: SupernetSummary }) {
+export const MaskResults = memo(function MaskResultsView({
+  summary,
+}: {
+  summary: SupernetSummary;
+}) {
   const results = listMaskResults(summary);
   return results.length > 0 ? <ResultList results={results} /> : null;
-}
+});
 
 export function buildSupernetReport(
   { prefixList, checkedEntries }: ListAnalysis,

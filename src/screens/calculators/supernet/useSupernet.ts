@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 
 import { getPrefixKey, type Prefix } from '@/calculators/address/prefix';
 import { parsePrefixList } from '@/calculators/prefixList/parsePrefixList';
@@ -9,9 +9,11 @@ import { analyzePrefixList } from './analyzePrefixList';
 
 export function useSupernet() {
   const [input, updateInput] = useCalculatorInput('supernet');
-  const { inputText, checkOverrides } = input;
+  const { checkOverrides } = input;
+  // A keystroke is drawn first and the list is parsed after it, so typing never waits for results.
+  const parsedText = useDeferredValue(input.inputText);
 
-  const parsedList = useMemo(() => parsePrefixList(inputText), [inputText]);
+  const parsedList = useMemo(() => parsePrefixList(parsedText), [parsedText]);
   const analysis = useMemo(
     () => (parsedList.isValid ? analyzePrefixList(parsedList.value, checkOverrides) : null),
     [parsedList, checkOverrides]
@@ -38,11 +40,18 @@ export function useSupernet() {
     [updateInput]
   );
 
+  const setRouteLimit = useCallback(
+    (limit: number | null) => updateInput({ routeLimit: limit }),
+    [updateInput]
+  );
+
   return {
     input,
     updateInput,
     setInputText,
     setChecked,
+    setRouteLimit,
+    isBlank: parsedText.trim() === '',
     limitMessage: parsedList.isValid ? null : parsedList.message,
     analysis,
     routeLimit,

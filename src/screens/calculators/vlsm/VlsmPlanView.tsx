@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ipv4 } from '@/calculators/address/ipv4';
@@ -56,7 +57,7 @@ function AllocationMap({
   );
 }
 
-export function VlsmPlanView({
+export const VlsmPlanView = memo(function VlsmPlanViewView({
   plan,
   namesWithoutCount,
 }: {
@@ -114,7 +115,7 @@ export function VlsmPlanView({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   map: { gap: spacing.sm, padding: spacing.lg },

@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import { TextField } from '@/components/TextField';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
-import { CalculatorLayout, CalculatorColumns } from '../parts/CalculatorLayout';
+import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { useVlsm } from './useVlsm';
 import { VlsmPlanView } from './VlsmPlanView';
 import { VlsmRowFields } from './VlsmRowFields';
@@ -74,7 +74,9 @@ export function VlsmScreen() {
   return (
     <CalculatorLayout
       calculatorId="vlsm"
-      buildReport={plan && (() => `Parent: ${parentCidr}\n\n${formatVlsmTable(plan)}`)}>
+      buildReport={
+        plan && (() => `Parent: ${formatPrefix(ipv4, plan.parent)}\n\n${formatVlsmTable(plan)}`)
+      }>
       <CalculatorColumns input={fields}>
         {plan ? (
           <VlsmPlanView plan={plan} namesWithoutCount={namesWithoutCount} />

@@ -1,8 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 
 import { planVlsm, type SubnetRequest } from '@/calculators/vlsm/planVlsm';
 import { parseHostCount, parseParentPrefix } from '@/calculators/vlsm/vlsmInput';
-import type { VlsmRow } from '@/store/calculatorStore';
+import type { CalculatorInputs, VlsmRow } from '@/store/calculatorStore';
 
 import { parseField, useCalculatorInput } from '../useCalculatorInput';
 
@@ -25,6 +25,13 @@ function readRows(rows: readonly VlsmRow[]) {
   return { requests, namesWithoutCount, hasInvalidCount };
 }
 
+function buildPlan({ parentText, rows }: CalculatorInputs['vlsm']) {
+  const parent = parseField(parentText, parseParentPrefix).value;
+  const { requests, namesWithoutCount, hasInvalidCount } = readRows(rows);
+  const canPlan = parent !== null && requests.length > 0 && !hasInvalidCount;
+  return { plan: canPlan ? planVlsm(parent.prefix, requests) : null, namesWithoutCount };
+}
+
 function createBlankRow(rows: readonly VlsmRow[]): VlsmRow {
   return { id: Math.max(0, ...rows.map(row => row.id)) + 1, name: '', hostCountText: '' };
 }
@@ -32,8 +39,9 @@ function createBlankRow(rows: readonly VlsmRow[]): VlsmRow {
 export function useVlsm() {
   const [input, updateInput] = useCalculatorInput('vlsm');
   const parentField = parseField(input.parentText, parseParentPrefix);
-  const { requests, namesWithoutCount, hasInvalidCount } = readRows(input.rows);
-  const canPlan = requests.length > 0 && !hasInvalidCount;
+  // One digit can move all 64 blocks, so a keystroke is drawn first and the plan after it.
+  const plannedInput = useDeferredValue(input);
+  const { plan, namesWithoutCount } = useMemo(() => buildPlan(plannedInput), [plannedInput]);
 
   const addRow = () => updateInput(({ rows }) => ({ rows: [...rows, createBlankRow(rows)] }));
   const updateRow = useCallback(
@@ -58,7 +66,7 @@ export function useVlsm() {
     namesWithoutCount,
     hasInput:
       input.parentText !== '' || input.rows.some(row => row.name + row.hostCountText !== ''),
-    plan: parentField.value && canPlan ? planVlsm(parentField.value.prefix, requests) : null,
+    plan,
     addRow,
     updateRow,
     removeRow,
