@@ -12,6 +12,7 @@ interface ChipProps {
   onPress(): void;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  isDisabled?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   style?: ViewProps['style'];
@@ -23,6 +24,7 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
+  isDisabled,
   icon,
   trailingIcon,
   style,
@@ -33,6 +35,7 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, style]}>
       {icon && <Icon name={icon} size={17} color={color} isFilled={isSelected} />}

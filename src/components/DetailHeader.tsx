@@ -29,7 +29,7 @@ export function DetailHeader({ title, onBack, action, contentWidth }: DetailHead
           />
         </View>
       )}
-      <AppText role="heading" variant="lead" style={styles.title}>
+      <AppText role="heading" variant="lead" maxFontSizeMultiplier={1.5} style={styles.title}>
         {title}
       </AppText>
       {action}

@@ -2,7 +2,7 @@ import { formatQuantity, groupDigits } from '@/calculators/numbers';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { IconButton } from '@/components/IconButton';
+
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { StorageNotice } from '@/components/StorageNotice';
@@ -28,9 +28,10 @@ function JournalFilters({ listedEntries }: { listedEntries: readonly JournalEntr
           value={searchText}
           onChangeText={text => journalStore.setState({ searchText: text, lastSavedId: null })}
         />
-        <IconButton
+        <Chip
           icon="copy"
-          label={`Copy ${formatQuantity(listedEntries.length, 'listed entry', 'listed entries')}`}
+          label="Copy all"
+          accessibilityLabel={`Copy ${formatQuantity(listedEntries.length, 'listed entry', 'listed entries')}`}
           isDisabled={listedEntries.length === 0}
           onPress={() => copy(formatEntries(listedEntries))}
         />
