@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createDefaultPrefs } from '@/services/records';
 
 import { FakeGate } from './FakeGate';
+import { createStar } from './fixtures/records';
 
 class FakeRepo {
   readonly reads = new FakeGate();
@@ -17,7 +18,7 @@ class FakeRepo {
   }
 }
 
-export class FakeJournalRepo extends FakeRepo {
+class FakeJournalRepo extends FakeRepo {
   readonly entries = new Map();
   readonly drafts = new Map();
   unreadableCount = 0;
@@ -49,7 +50,7 @@ export class FakeJournalRepo extends FakeRepo {
   }
 }
 
-export class FakeStarRepo extends FakeRepo {
+class FakeStarRepo extends FakeRepo {
   readonly stars = new Map();
 
   async load() {
@@ -68,7 +69,7 @@ export class FakeStarRepo extends FakeRepo {
   }
 }
 
-export class FakePrefsRepo extends FakeRepo {
+class FakePrefsRepo extends FakeRepo {
   prefs = createDefaultPrefs();
 
   async load() {
@@ -83,7 +84,7 @@ export class FakePrefsRepo extends FakeRepo {
   }
 }
 
-export class FakeClipboard {
+class FakeClipboard {
   readonly writes = new FakeGate();
   text: string | null = null;
 
@@ -106,4 +107,16 @@ export function createFakeServices() {
     clipboard: new FakeClipboard(),
     DateTimePicker: FakeDateTimePicker,
   };
+}
+
+export function createServicesWithPrefs(prefs) {
+  const services = createFakeServices();
+  Object.assign(services.prefsRepo.prefs, prefs);
+  return services;
+}
+
+export function createServicesWithStars(cards) {
+  const services = createFakeServices();
+  cards.forEach(({ id }) => services.starRepo.stars.set(id, createStar(id)));
+  return services;
 }

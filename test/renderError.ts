@@ -1,4 +1,4 @@
-import { pressControl } from './interactions';
+import { getButton } from './queries';
 
 /** A `DateTimePicker` service that causes a render error when it opens. */
 export function FailingPicker() {
@@ -9,5 +9,5 @@ export function FailingPicker() {
 export async function openFailingPicker(user) {
   // React logs each error that a boundary catches.
   jest.mocked(console.error).mockImplementationOnce(() => {});
-  await pressControl(user, /^Date, /);
+  await user.press(getButton(/^Date, /));
 }

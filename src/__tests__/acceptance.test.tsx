@@ -1,19 +1,18 @@
+import { expectResults, fillHostCounts } from '@test/calculators';
+import { fillFields, selectTab } from '@test/interactions';
+import { findRoute, followRoute } from '@test/playbooks';
 import {
-  expectResults,
-  fillFields,
-  fillHostCounts,
-  findObservations,
+  getButton,
   getButtonByLabelStart,
-  pressControl,
-  runPlaybook,
-} from '@test/interactions';
+  getCheckbox,
+  getRadio,
+  toPlainText,
+} from '@test/queries';
 import { openCalculator, openTab, renderApp, restartApp } from '@test/renderApp';
-import { toPlainText } from '@test/screenHelpers';
 import { screen } from '@testing-library/react-native';
 
 import { colors } from '@/config/theme';
 import { CARDS } from '@/content/cardCatalog';
-import { PLAYBOOKS } from '@/content/playbookCatalog';
 import { QUESTIONS } from '@/content/questionCatalog';
 
 afterEach(() => jest.restoreAllMocks());
@@ -74,7 +73,7 @@ it('acceptance check 6: a MAC address gives its interface ID and link-local addr
 it('acceptance check 7: GRE on a 1500-byte link gives MTU 1476 and MSS 1436', async () => {
   const { user } = await openCalculator('MTU/MSS');
   await fillFields(user, { 'Link MTU': '1500' });
-  await pressControl(user, 'GRE', 'radio');
+  await user.press(getRadio('GRE'));
   expectResults({ 'Effective MTU': '1476', 'MSS clamp': '1436' });
 });
 
@@ -107,13 +106,13 @@ it('acceptance check 9: a wrong option turns red and reveals the answer, with no
 
 it('acceptance check 10: an incident survives a restart, is found by search and is deleted', async () => {
   const firstLaunch = await openTab('Journal');
-  await pressControl(firstLaunch.user, 'New Entry');
+  await firstLaunch.user.press(getButton('New Entry'));
   await fillFields(firstLaunch.user, { Title: 'Core outage', Details: 'Replaced the transceiver' });
-  await pressControl(firstLaunch.user, 'Incident', 'radio');
-  await pressControl(firstLaunch.user, 'Save');
+  await firstLaunch.user.press(getRadio('Incident'));
+  await firstLaunch.user.press(getButton('Save'));
 
   const { user, journalRepo } = await restartApp(firstLaunch.services);
-  await user.press(screen.getByLabelText('Journal'));
+  await selectTab(user, 'Journal');
   expect(getButtonByLabelStart('Core outage, Incident')).toBeOnTheScreen();
 
   await fillFields(user, { 'Search entries': 'firewall' });
@@ -121,9 +120,9 @@ it('acceptance check 10: an incident survives a restart, is found by search and 
   await fillFields(user, { 'Search entries': 'transceiver' });
   await user.press(getButtonByLabelStart('Core outage, Incident'));
 
-  await pressControl(user, 'Delete');
+  await user.press(getButton('Delete'));
   expect(journalRepo.entries.size).toBe(1);
-  await pressControl(user, 'Delete entry');
+  await user.press(getButton('Delete entry'));
   expect(await screen.findByText('No entries yet')).toBeOnTheScreen();
   expect(journalRepo.entries.size).toBe(0);
 });
@@ -131,10 +130,10 @@ it('acceptance check 10: an incident survives a restart, is found by search and 
 it('acceptance check 11: "Starred only" lists only the starred card', async () => {
   const starLabel = `Star: ${CARDS[2].title}`;
   const { user } = await openTab('Cards');
-  await pressControl(user, starLabel, 'checkbox');
-  await pressControl(user, 'Starred only', 'checkbox');
+  await user.press(getCheckbox(starLabel));
+  await user.press(getCheckbox('Starred only'));
   // Each archive row has one star toggle.
-  expect(screen.getByRole('checkbox', { name: /^Star: / })).toHaveAccessibleName(starLabel);
+  expect(getCheckbox(/^Star: /)).toHaveAccessibleName(starLabel);
   expect(screen.getByText(CARDS[2].title)).toBeOnTheScreen();
 });
 
@@ -142,18 +141,17 @@ it('acceptance check 12: offline, a concluded playbook is logged to the journal'
   const fetchSpy = jest
     .spyOn(globalThis, 'fetch')
     .mockRejectedValue(new TypeError('Network request failed'));
-  const [playbook] = PLAYBOOKS;
-  const observations = findObservations(playbook, step => step.isConclusion);
+  const { playbook, path } = findRoute(step => step.isConclusion);
   const { user, journalRepo } = await renderApp();
-  await runPlaybook(user, playbook, observations);
-  await pressControl(user, 'Log to journal');
+  await followRoute(user, { playbook, path });
+  await user.press(getButton('Log to journal'));
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(playbook.title);
-  expect(screen.getByRole('radio', { name: 'Incident' })).toBeChecked();
+  expect(getRadio('Incident')).toBeChecked();
   const body = screen.getByLabelText('Details').props.value;
-  observations.forEach(observation => expect(body).toContain(observation));
+  path.forEach(({ label }) => expect(body).toContain(label));
 
-  await pressControl(user, 'Save');
+  await user.press(getButton('Save'));
   expect([...journalRepo.entries.values()]).toMatchObject([
     { title: playbook.title, tag: 'Incident', body },
   ]);

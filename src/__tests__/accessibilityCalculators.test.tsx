@@ -1,10 +1,7 @@
 import { describeStates } from '@test/accessibility/describeStates';
-import {
-  fillFields,
-  fillHostCounts,
-  getButtonByLabelStart,
-  pressControl,
-} from '@test/interactions';
+import { fillHostCounts } from '@test/calculators';
+import { fillFields, selectTab } from '@test/interactions';
+import { getButton, getButtonByLabelStart, getCheckbox, getRadio } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { TUNNEL_PROFILES } from '@/content/tunnelProfileCatalog';
@@ -34,7 +31,7 @@ const expectDiagrams = count => expect(screen.getAllByRole('img')).toHaveLength(
 describeStates({
   'the Calculators grid': async ({ launchApp, audit }) => {
     const { user } = await launchApp();
-    await user.press(screen.getByLabelText('Calculators'));
+    await selectTab(user, 'Calculators');
     audit();
   },
 
@@ -48,11 +45,11 @@ describeStates({
   ),
 
   'the success and error toasts': createScenario('MTU/MSS', async ({ user, clipboard, audit }) => {
-    await pressControl(user, 'Copy all results');
+    await user.press(getButton('Copy all results'));
     await screen.findByText('Copied');
     audit();
     clipboard.writes.isFailing = true;
-    await pressControl(user, 'Copy all results');
+    await user.press(getButton('Copy all results'));
     await screen.findByText('Copy failed');
     audit();
   }),
@@ -74,8 +71,8 @@ describeStates({
       await auditInput({ Prefixes: '10.0.0.0/24' });
       await auditInput({ Prefixes: SUPERNET_LINES.join('\n') });
       expectDiagrams(4);
-      await pressControl(user, 'Leave it out');
-      await pressControl(user, 'BGP', 'radio');
+      await user.press(getButton('Leave it out'));
+      await user.press(getRadio('BGP'));
       await auditInput({ 'Route limit': '2' });
       await auditInput({ Prefixes: '2001:db8::/48\n2001:db8:1::/48' });
     }
@@ -90,9 +87,9 @@ describeStates({
       /invalid lines$/,
       /line skipped$/,
     ]) {
-      await pressControl(user, label);
+      await user.press(getButton(label));
       audit();
-      await pressControl(user, 'Go back');
+      await user.press(getButton('Go back'));
     }
   }),
 
@@ -110,13 +107,13 @@ describeStates({
     'MTU/MSS',
     async ({ user, audit, auditInput }) => {
       for (const { label } of TUNNEL_PROFILES) {
-        await pressControl(user, label, 'radio');
+        await user.press(getRadio(label));
         audit();
         expectDiagrams(1);
       }
-      await pressControl(user, 'DMVPN', 'radio');
-      await pressControl(user, 'NAT-T', 'checkbox');
-      await pressControl(user, 'Tunnel key', 'checkbox');
+      await user.press(getRadio('DMVPN'));
+      await user.press(getCheckbox('NAT-T'));
+      await user.press(getCheckbox('Tunnel key'));
       await auditInput({ 'Link MTU': '1000' });
       await auditInput({ 'Link MTU': '9999' });
     }

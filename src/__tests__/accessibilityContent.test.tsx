@@ -1,12 +1,14 @@
 import { describeStates } from '@test/accessibility/describeStates';
+import { fillFields, selectTab } from '@test/interactions';
+import { chooseObservations, findRoute, followRoute } from '@test/playbooks';
 import {
-  fillFields,
-  findObservations,
+  getButton,
   getButtonByLabelStart,
-  pressControl,
-  runPlaybook,
-} from '@test/interactions';
-import { toPlainText } from '@test/screenHelpers';
+  getCheckbox,
+  getHeading,
+  getRadio,
+  toPlainText,
+} from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { CARDS } from '@/content/cardCatalog';
@@ -18,7 +20,7 @@ const UNMATCHED_TEXT = 'zzzzzz';
 
 async function launchOnTab(launchApp, tabName) {
   const app = await launchApp();
-  await app.user.press(screen.getByLabelText(tabName));
+  await selectTab(app.user, tabName);
   return app;
 }
 
@@ -28,7 +30,7 @@ function createCardScenario(bodyPattern) {
     const { user } = await launchOnTab(launchApp, 'Cards');
     await fillFields(user, { 'Search the archive': title });
     await user.press(getButtonByLabelStart(`${title}, `));
-    expect(screen.getByRole('heading', { name: 'Concept card' })).toBeOnTheScreen();
+    expect(getHeading('Concept card')).toBeOnTheScreen();
     audit();
   };
 }
@@ -37,7 +39,7 @@ function createPlaybookScenario(isTarget) {
   return async ({ launchApp, audit }) => {
     const playbook = PLAYBOOKS.find(({ steps }) => steps.some(isTarget));
     const { user } = await launchApp();
-    await runPlaybook(user, playbook, findObservations(playbook, isTarget));
+    await followRoute(user, findRoute(isTarget, playbook));
     audit();
   };
 }
@@ -46,7 +48,7 @@ describeStates({
   'Home and the Tools sheet': async ({ launchApp, audit }) => {
     const { user } = await launchApp();
     audit();
-    await pressControl(user, 'Tools');
+    await user.press(getButton('Tools'));
     audit();
   },
 
@@ -55,7 +57,7 @@ describeStates({
       [journalRepo, starRepo, prefsRepo].forEach(repo => repo.failReads())
     );
     for (const tabName of ['Home', 'Questions', 'Cards', 'Journal']) {
-      await user.press(screen.getByLabelText(tabName));
+      await selectTab(user, tabName);
       expect(screen.getByLabelText('Retry')).toBeOnTheScreen();
       audit();
     }
@@ -63,11 +65,11 @@ describeStates({
 
   'Questions: each track, the topic sheet and no match': async ({ launchApp, audit }) => {
     const { user } = await launchOnTab(launchApp, 'Questions');
-    await pressControl(user, /^Topic: /);
+    await user.press(getButton(/^Topic: /));
     audit();
-    await pressControl(user, 'Close');
+    await user.press(getButton('Close'));
     for (const { label } of TRACKS) {
-      await pressControl(user, label, 'radio');
+      await user.press(getRadio(label));
       audit();
     }
     await fillFields(user, { 'Search questions': UNMATCHED_TEXT });
@@ -89,17 +91,17 @@ describeStates({
     const { user } = await launchOnTab(launchApp, 'Recipes');
     await fillFields(user, { 'Search recipes and commands': UNMATCHED_TEXT });
     audit();
-    await pressControl(user, 'Show all recipes');
+    await user.press(getButton('Show all recipes'));
     await user.press(getButtonByLabelStart(RECIPES[1].title));
     audit();
   },
 
   'Cards: filled, none starred and one starred': async ({ launchApp, audit }) => {
     const { user } = await launchOnTab(launchApp, 'Cards');
-    await pressControl(user, 'Starred only', 'checkbox');
+    await user.press(getCheckbox('Starred only'));
     audit();
-    await pressControl(user, 'Starred only', 'checkbox');
-    await pressControl(user, `Star: ${CARDS[2].title}`, 'checkbox');
+    await user.press(getCheckbox('Starred only'));
+    await user.press(getCheckbox(`Star: ${CARDS[2].title}`));
     audit();
   },
 
@@ -111,15 +113,15 @@ describeStates({
     const [playbook] = PLAYBOOKS;
     const isLaterCheck = step => !step.isConclusion && step.id !== playbook.startStepId;
     const { user } = await launchApp();
-    await runPlaybook(user, playbook);
+    await followRoute(user, { playbook });
     audit();
-    await pressControl(user, findObservations(playbook, isLaterCheck)[0]);
-    await pressControl(user, 'Restart');
+    await chooseObservations(user, findRoute(isLaterCheck, playbook).path);
+    await user.press(getButton('Restart'));
     audit();
-    await pressControl(user, 'Cancel');
-    await pressControl(user, 'Go back');
+    await user.press(getButton('Cancel'));
+    await user.press(getButton('Go back'));
     audit();
-    await pressControl(user, 'Go back');
+    await user.press(getButton('Go back'));
     audit();
   },
 

@@ -1,5 +1,6 @@
 import { describeStates } from '@test/accessibility/describeStates';
-import { fillFields, pressControl } from '@test/interactions';
+import { fillFields, selectTab } from '@test/interactions';
+import { getButton, getCheckbox } from '@test/queries';
 import { FailingPicker, openFailingPicker } from '@test/renderError';
 import { screen } from '@testing-library/react-native';
 
@@ -26,7 +27,7 @@ function addRecords({ journalRepo }) {
 function createScenario(configureServices, auditStates) {
   return async ({ launchApp, audit }) => {
     const app = await launchApp(configureServices);
-    await app.user.press(screen.getByLabelText('Journal'));
+    await selectTab(app.user, 'Journal');
     audit();
     await auditStates({ ...app, audit });
   };
@@ -41,7 +42,7 @@ describeStates({
   'the journal: filled, searched and with no match': createScenario(
     addRecords,
     async ({ user, audit }) => {
-      await pressControl(user, 'Incident', 'checkbox');
+      await user.press(getCheckbox('Incident'));
       for (const searchText of ['optic', 'firewall']) {
         await fillFields(user, { 'Search entries': searchText });
         audit();
@@ -52,13 +53,13 @@ describeStates({
   'the editor: empty, invalid and after a failed save': createScenario(
     ({ journalRepo }) => journalRepo.failWrites(),
     async ({ user, audit }) => {
-      await pressControl(user, 'New Entry');
+      await user.press(getButton('New Entry'));
       audit();
-      await pressControl(user, 'Save');
+      await user.press(getButton('Save'));
       expect(screen.getByText('Title required')).toBeOnTheScreen();
       audit();
       await fillFields(user, { Title: 'Core switch swap' });
-      await pressControl(user, 'Save');
+      await user.press(getButton('Save'));
       audit();
     }
   ),
@@ -66,23 +67,23 @@ describeStates({
   'the editor during a slow save': createScenario(
     addRecords,
     async ({ user, journalRepo, audit }) => {
-      await pressControl(user, /^Change entry/);
+      await user.press(getButton(/^Change entry/));
       await fillFields(user, { Title: 'Core switch swap' });
       journalRepo.writes.hold();
-      await pressControl(user, 'Save');
+      await user.press(getButton('Save'));
       expect(screen.getByLabelText('Save')).toBeDisabled();
       audit();
     }
   ),
 
   'the delete and discard dialogs': createScenario(addRecords, async ({ user, audit }) => {
-    await pressControl(user, /^Change entry/);
-    await pressControl(user, 'Delete');
+    await user.press(getButton(/^Change entry/));
+    await user.press(getButton('Delete'));
     audit();
-    await pressControl(user, 'Cancel');
+    await user.press(getButton('Cancel'));
     await fillFields(user, { Title: 'Core switch swap' });
     // The split view has no back button: there, selecting another entry leaves the editor.
-    await pressControl(user, /^(Go back|Note entry)/);
+    await user.press(getButton(/^(Go back|Note entry)/));
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
     audit();
   }),
@@ -90,7 +91,7 @@ describeStates({
   'the error boundary': createScenario(
     services => Object.assign(services, { DateTimePicker: FailingPicker }),
     async ({ user, audit }) => {
-      await pressControl(user, 'New Entry');
+      await user.press(getButton('New Entry'));
       await openFailingPicker(user);
       expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
       audit();

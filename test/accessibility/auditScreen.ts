@@ -1,15 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { listAncestors } from '../queries';
 import { measureSvgTextContrast, measureTextContrast } from './contrast';
-import {
-  getLabel,
-  getRole,
-  getStyle,
-  getText,
-  isAriaHidden,
-  isDisabled,
-  listLineage,
-} from './elementTree';
+import { getLabel, getRole, getStyle, getText, isAriaHidden, isDisabled } from './elementTree';
 import { estimateSize } from './targetSize';
 
 const MIN_TARGET_SIZE = 44;
@@ -36,7 +29,7 @@ function auditControl(element) {
     getLabel(element) === '' && 'no label',
     ['checkbox', 'radio'].includes(role) && checkedState === undefined && 'no checked state',
     props.accessible === false && 'not focusable',
-    listLineage(element.parent).some(ancestor => ancestor.props.accessible) &&
+    listAncestors(element.parent).some(ancestor => ancestor.props.accessible) &&
       'nested in an accessible view',
     ...['width', 'height'].map(dimension => {
       const size = estimateSize(element, dimension);
@@ -48,7 +41,7 @@ function auditControl(element) {
 function listContrastRatios(element) {
   const { type, props, children } = element;
   const getTextColor = () =>
-    listLineage(element)
+    listAncestors(element)
       .filter(layer => layer.type === type)
       .map(layer => getStyle(layer).color)
       .find(Boolean) ?? 'black';
@@ -65,7 +58,7 @@ function listContrastRatios(element) {
 /** WCAG 1.4.3 exempts the text of a disabled control. */
 function auditContrast(element) {
   return listContrastRatios(element)
-    .filter(ratio => !(ratio >= MIN_CONTRAST_RATIO) && !listLineage(element).some(isDisabled))
+    .filter(ratio => !(ratio >= MIN_CONTRAST_RATIO) && !listAncestors(element).some(isDisabled))
     .map(ratio => `contrast ${ratio.toFixed(2)}`);
 }
 
@@ -75,7 +68,7 @@ function auditGraphic(element) {
   const isFaulty = ['img', 'image'].includes(getRole(element))
     ? !hasTextEquivalent(element)
     : GRAPHIC_TYPES.includes(element.type) &&
-      !listLineage(element).some(layer => isAriaHidden(layer) || hasTextEquivalent(layer));
+      !listAncestors(element).some(layer => isAriaHidden(layer) || hasTextEquivalent(layer));
   return [isFaulty && 'no text equivalent'];
 }
 

@@ -1,6 +1,7 @@
 import { processColor } from 'react-native';
 
-import { getStyle, listLineage } from './elementTree';
+import { listAncestors } from '../queries';
+import { getStyle } from './elementTree';
 
 const TRANSPARENT = [0, 0, 0, 0];
 
@@ -31,7 +32,7 @@ function listBackgrounds(element) {
 
 /** Composites `color` through the background and opacity of `element` and of each ancestor. */
 function compositeColor(color, element) {
-  return listLineage(element).reduce(
+  return listAncestors(element).reduce(
     (topColors, layer) =>
       topColors.flatMap(top =>
         listBackgrounds(layer).map(background =>

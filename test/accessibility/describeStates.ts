@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createFakeServices } from '../fakeServices';
 import { renderApp } from '../renderApp';
-import { LAYOUTS } from '../screenHelpers';
+import { LAYOUTS } from '../windows';
 import { auditScreen } from './auditScreen';
 
 const expectNoViolations = () => expect(auditScreen()).toEqual([]);

@@ -1,10 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-/** Returns `element` and its ancestors, innermost first. */
-export function listLineage(element) {
-  return element ? [element, ...listLineage(element.parent)] : [];
-}
-
 export function getStyle(element) {
   return StyleSheet.flatten(element.props.style) ?? {};
 }

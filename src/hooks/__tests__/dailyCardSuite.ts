@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { createServicesWithPrefs } from '@test/fakeServices';
+import { advanceTime, emitAppState } from '@test/interactions';
+import { matchPrefix } from '@test/queries';
 import { renderApp } from '@test/renderApp';
-import { createServicesWithPrefs, emitAppState, matchPrefix } from '@test/screenHelpers';
+import { screen } from '@testing-library/react-native';
 
 import { CARDS } from '@/content/cardCatalog';
 
@@ -17,10 +19,6 @@ function getDailyCardIndex() {
   return CARDS.findIndex(({ title }) =>
     screen.queryByLabelText(matchPrefix(`Today’s concept: ${title}.`))
   );
-}
-
-async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTime(durationMs));
 }
 
 /** Each transition names the local date of a daylight-saving change and that day's length. */

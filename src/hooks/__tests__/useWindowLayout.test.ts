@@ -1,5 +1,5 @@
+import { setWindow } from '@test/windows';
 import { renderHook } from '@testing-library/react-native';
-import { setWindow } from '@test/renderApp';
 
 import { useWindowLayout } from '../useWindowLayout';
 

@@ -1,4 +1,6 @@
-import { expectResults, fillFields, pressControl, queryResult } from '@test/interactions';
+import { expectResults, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { openFilledCalculator, parseReport } from './calculatorHelpers';
@@ -64,7 +66,7 @@ it('keeps the EUI-64 results beside an invalid address', async () => {
 
 it('copies the address and MAC results as one labeled block', async () => {
   const { user, clipboard } = await openIpv6('fd00:0::1', '5254.00ab.cdef');
-  await pressControl(user, 'Copy all results');
+  await user.press(getButton('Copy all results'));
   expect(parseReport(clipboard.text)).toMatchObject({
     Compressed: 'fd00::1',
     'Full form': 'fd00:0000:0000:0000:0000:0000:0000:0001',

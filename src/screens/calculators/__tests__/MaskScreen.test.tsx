@@ -1,4 +1,6 @@
-import { expectResults, fillFields, getButtonByLabelStart, pressControl } from '@test/interactions';
+import { expectResults } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton, getButtonByLabelStart } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { openFilledCalculator, parseReport } from './calculatorHelpers';
@@ -62,7 +64,7 @@ it('fills every field from a reference row, replacing invalid text', async () =>
 
 it('copies every form as a labeled block', async () => {
   const { user, clipboard } = await openMask({ 'Prefix length': '20' });
-  await pressControl(user, 'Copy all results');
+  await user.press(getButton('Copy all results'));
   expect(parseReport(clipboard.text)).toEqual({
     Prefix: '/20',
     Mask: '255.255.240.0',

@@ -1,4 +1,6 @@
-import { expectResults, fillFields, pressControl, queryResult } from '@test/interactions';
+import { expectResults, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton, getCheckbox, getRadio } from '@test/queries';
 import { openCalculator } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
 
@@ -6,7 +8,7 @@ import { parseReport } from './calculatorHelpers';
 
 async function openProfile(profileLabel) {
   const app = await openCalculator('MTU/MSS');
-  await pressControl(app.user, profileLabel, 'radio');
+  await app.user.press(getRadio(profileLabel));
   return app;
 }
 
@@ -19,7 +21,7 @@ it.each([
   ['MPLS', 8],
 ])('defaults %s to %i bytes of overhead on a 1500-byte link', async (label, overheadBytes) => {
   await openProfile(label);
-  expect(screen.getByRole('radio', { name: label })).toBeChecked();
+  expect(getRadio(label)).toBeChecked();
   expectResults({
     Overhead: String(overheadBytes),
     'Effective MTU': String(1500 - overheadBytes),
@@ -38,17 +40,17 @@ it.each([
   ['DMVPN', 'AES-CBC, SHA-256', 'radio', '1399'],
 ])('recalculates %s with "%s"', async (profileLabel, optionLabel, role, expectedMtu) => {
   const { user } = await openProfile(profileLabel);
-  await pressControl(user, optionLabel, role);
+  await user.press(screen.getByRole(role, { name: optionLabel }));
   expect(screen.getByRole(role, { name: optionLabel })).toBeChecked();
   expectResults({ 'Effective MTU': expectedMtu });
 });
 
 it('keeps the options of each profile separate', async () => {
   const { user } = await openProfile('GRE');
-  await pressControl(user, 'Tunnel key', 'checkbox');
-  await pressControl(user, 'DMVPN', 'radio');
+  await user.press(getCheckbox('Tunnel key'));
+  await user.press(getRadio('DMVPN'));
   expectResults({ Overhead: '97' });
-  await pressControl(user, 'GRE', 'radio');
+  await user.press(getRadio('GRE'));
   expectResults({ 'Effective MTU': '1472' });
 });
 
@@ -56,7 +58,7 @@ it('counts 4 bytes for each MPLS label, starting at 2 labels', async () => {
   const { user } = await openProfile('MPLS');
   expect(screen.getByLabelText('Label count')).toHaveDisplayValue('2');
   expect(screen.getByText('4 bytes per label')).toBeOnTheScreen();
-  await pressControl(user, 'Decrease label count');
+  await user.press(getButton('Decrease label count'));
   expectResults({ 'Effective MTU': '1496' });
 });
 
@@ -96,20 +98,20 @@ it.each([
 it('shows the customary DMVPN values only while they fit', async () => {
   const { user } = await openProfile('DMVPN');
   expectResults({ 'Customary MTU': '1400', 'Customary MSS': '1360' });
-  await pressControl(user, 'NAT-T', 'checkbox');
+  await user.press(getCheckbox('NAT-T'));
   expect(queryResult('Customary MTU')).toBeNull();
 });
 
 it('copies the configuration for the current options', async () => {
   const { user, clipboard } = await openProfile('GRE');
-  await pressControl(user, 'Tunnel key', 'checkbox');
-  await pressControl(user, 'Copy Configuration');
+  await user.press(getCheckbox('Tunnel key'));
+  await user.press(getButton('Copy Configuration'));
   expect(clipboard.text).toBe('interface <TUNNEL>\n ip mtu 1472\n ip tcp adjust-mss 1432');
 });
 
 it('copies the input and the results as a labeled block', async () => {
   const { user, clipboard } = await openProfile('PPPoE');
-  await pressControl(user, 'Copy all results');
+  await user.press(getButton('Copy all results'));
   expect(parseReport(clipboard.text)).toMatchObject({
     'Link MTU': '1500',
     Profile: 'PPPoE',

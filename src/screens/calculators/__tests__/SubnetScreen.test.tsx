@@ -1,4 +1,6 @@
-import { expectResults, fillFields, pressControl, queryResult } from '@test/interactions';
+import { expectResults, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { openFilledCalculator, parseReport } from './calculatorHelpers';
@@ -83,7 +85,7 @@ it('draws the bits of the address', async () => {
 
 it('copies every result as a labeled block', async () => {
   const { user, clipboard } = await openSubnet('172.16.5.4/20');
-  await pressControl(user, 'Copy all results');
+  await user.press(getButton('Copy all results'));
   expect(parseReport(clipboard.text)).toMatchObject({
     Address: '172.16.5.4',
     Subnet: '172.16.0.0/20',

@@ -1,4 +1,5 @@
-import { expectResults, pressControl } from '@test/interactions';
+import { expectResults } from '@test/calculators';
+import { getButton, getCheckbox } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { createHostRoutes, openSupernet } from './calculatorHelpers';
@@ -8,7 +9,7 @@ const EXCESS_PREFIXES = [1, 3, 5, 7, 9, 11, 13, 15].map(octet => `10.0.0.${octet
 
 async function openFullList(lines, buttonLabel) {
   const app = await openSupernet(lines);
-  await pressControl(app.user, buttonLabel);
+  await app.user.press(getButton(buttonLabel));
   return app;
 }
 
@@ -20,13 +21,13 @@ describe.each([
   it('reveals the rows that the preview omits', async () => {
     const { user } = await openSupernet(LINES);
     expect(screen.queryByText(expectedPrefixes.at(-1))).not.toBeOnTheScreen();
-    await pressControl(user, buttonLabel);
+    await user.press(getButton(buttonLabel));
     expectedPrefixes.forEach(prefix => expect(screen.getByText(prefix)).toBeOnTheScreen());
   });
 
   it('copies every row, one a line', async () => {
     const { user, clipboard } = await openFullList(LINES, buttonLabel);
-    await pressControl(user, copyLabel);
+    await user.press(getButton(copyLabel));
     expect(clipboard.text).toBe(expectedPrefixes.join('\n'));
   });
 });
@@ -36,30 +37,34 @@ it.each([
   ['Copy all routes', LINES],
 ])('"%s" on a preview includes the omitted rows', async (copyLabel, expectedPrefixes) => {
   const { user, clipboard } = await openSupernet(LINES);
-  await pressControl(user, copyLabel);
+  await user.press(getButton(copyLabel));
   expect(clipboard.text).toBe(expectedPrefixes.join('\n'));
 });
 
-it('renders part of a 256-row list and copies all of it', async () => {
+it('renders only part of a 256-row list', async () => {
+  await openFullList(createHostRoutes(256), 'Show all 256 routes');
+  expect(screen.getAllByLabelText(/^Copy 10\./).length).toBeLessThan(64);
+});
+
+it('copies every row of a partly rendered list', async () => {
   const lines = createHostRoutes(256);
   const { user, clipboard } = await openFullList(lines, 'Show all 256 routes');
-  expect(screen.getAllByLabelText(/^Copy 10\./).length).toBeLessThan(64);
-  await pressControl(user, 'Copy all');
+  await user.press(getButton('Copy all'));
   expect(clipboard.text).toBe(lines.join('\n'));
 });
 
 it('applies an unchecked row to the result after going back', async () => {
   const { user } = await openFullList(LINES, 'Show all 8 prefixes');
-  await pressControl(user, /^10\.0\.0\.14\/32/, 'checkbox');
-  await pressControl(user, 'Go back');
+  await user.press(getCheckbox(/^10\.0\.0\.14\/32/));
+  await user.press(getButton('Go back'));
   expectResults({ 'In your list': '7' });
   expect(screen.getByRole('checkbox', { checked: false })).toHaveTextContent(/10\.0\.0\.14\/32/);
 });
 
 it('leaves an unchecked row out of "Copy checked"', async () => {
   const { user, clipboard } = await openFullList(LINES, 'Show all 8 prefixes');
-  await pressControl(user, /^10\.0\.0\.0\/32/, 'checkbox');
-  await pressControl(user, 'Copy checked');
+  await user.press(getCheckbox(/^10\.0\.0\.0\/32/));
+  await user.press(getButton('Copy checked'));
   expect(clipboard.text).toBe(LINES.slice(1).join('\n'));
 });
 

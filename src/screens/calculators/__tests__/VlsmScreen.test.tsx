@@ -1,4 +1,6 @@
-import { fillFields, fillHostCounts, pressControl, queryResult } from '@test/interactions';
+import { fillHostCounts, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton } from '@test/queries';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openFilledCalculator } from './calculatorHelpers';
@@ -46,27 +48,27 @@ it('describes the allocation map', async () => {
 it('copies the free blocks, one a line', async () => {
   const { user, clipboard } = await openPlan('10.1.0.0/24', [100, 20]);
   expect(screen.getByText('10.1.0.160/27')).toBeOnTheScreen();
-  await pressControl(user, 'Copy all free blocks');
+  await user.press(getButton('Copy all free blocks'));
   expect(clipboard.text).toBe('10.1.0.160/27\n10.1.0.192/26');
 });
 
 it('replans when a row is removed', async () => {
   const { user } = await openPlan('10.1.0.0/24', [100, 20]);
-  await pressControl(user, 'Remove subnet 1');
+  await user.press(getButton('Remove subnet 1'));
   expect(screen.getByLabelText('Subnet 1 hosts')).toHaveDisplayValue('20');
   expect(listAllocations()).toEqual(['Subnet 1, 10.1.0.0/27']);
 });
 
 it('leaves a blank row when the only row is removed', async () => {
   const { user } = await openPlan('10.1.0.0/24', [100]);
-  await pressControl(user, 'Remove subnet 1');
+  await user.press(getButton('Remove subnet 1'));
   expect(screen.getByLabelText('Subnet 1 hosts')).toHaveDisplayValue('');
   expect(listAllocations()).toEqual([]);
 });
 
 it('keeps the plan when a blank row is added', async () => {
   const { user } = await openPlan('10.1.0.0/24', [100]);
-  await pressControl(user, 'Add subnet');
+  await user.press(getButton('Add subnet'));
   expect(listAllocations()).toEqual(['Subnet 1, 10.1.0.0/25']);
   expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
 });
@@ -126,7 +128,7 @@ it('explains the limit at 64 rows, until a row is removed', async () => {
 it('copies a space-aligned table in which no line starts with a name', async () => {
   const { user, clipboard } = await openPlan('10.1.0.0/24', [100]);
   await fillFields(user, { 'Subnet 1 name': '=SUM(A1)' });
-  await pressControl(user, 'Copy table');
+  await user.press(getButton('Copy table'));
   const [headerLine, subnetLine] = clipboard.text.split('\n');
   expect(subnetLine).toMatch(/^10\.1\.0\.0\/25 +=SUM\(A1\) +255\.255\.255\.128 /);
   expect(subnetLine.indexOf('=SUM')).toBe(headerLine.indexOf('Name'));
@@ -134,6 +136,6 @@ it('copies a space-aligned table in which no line starts with a name', async () 
 
 it('includes the parent in "Copy all"', async () => {
   const { user, clipboard } = await openPlan('10.1.0.0/24', [100]);
-  await pressControl(user, 'Copy all results');
+  await user.press(getButton('Copy all results'));
   expect(clipboard.text).toMatch(/^Parent: 10\.1\.0\.0\/24\n[^]*^10\.1\.0\.0\/25 /m);
 });

@@ -1,6 +1,7 @@
-import { fillFields, getButtonByLabelStart, pressControl } from '@test/interactions';
-import { openCalculator, openTab, PHONE, setWindow } from '@test/renderApp';
-import { rotateWindow } from '@test/screenHelpers';
+import { fillFields } from '@test/interactions';
+import { getButton, getButtonByLabelStart, getHeading } from '@test/queries';
+import { openCalculator, openTab } from '@test/renderApp';
+import { PHONE, rotateWindow, setWindow } from '@test/windows';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CALCULATORS } from '@/content/calculatorCatalog';
@@ -72,8 +73,8 @@ it('opens each calculator from the Calculators grid', async () => {
   expect(CALCULATORS.map(({ title }) => title)).toEqual(CASES.map(({ title }) => title));
   for (const { title } of CALCULATORS) {
     await user.press(getButtonByLabelStart(title));
-    expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
-    await pressControl(user, 'Go back');
+    expect(getHeading(title)).toBeOnTheScreen();
+    await user.press(getButton('Go back'));
   }
 });
 
@@ -99,14 +100,14 @@ describe.each(CASES)(
 
     it('shows an empty state with no error and no result', async () => {
       await openEmptyCalculator();
-      expect(screen.getByRole('button', { name: 'Try an example' })).toBeOnTheScreen();
+      expect(getButton('Try an example')).toBeOnTheScreen();
       expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
       expect(screen.queryAllByLabelText(/^Copy/)).toHaveLength(0);
     });
 
     it('calculates its example without an error', async () => {
       const { user } = await openEmptyCalculator();
-      await pressControl(user, 'Try an example');
+      await user.press(getButton('Try an example'));
       expect(getField()).not.toHaveDisplayValue('');
       expect(queryCopyAll()).toBeOnTheScreen();
       expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
@@ -157,7 +158,7 @@ describe.each(CASES)(
 
     it('keeps its input across navigation', async () => {
       const { user } = await openFilledCalculator(title, input);
-      await pressControl(user, 'Go back');
+      await user.press(getButton('Go back'));
       expect(queryMainResult()).not.toBeOnTheScreen();
       await user.press(getButtonByLabelStart(title));
       expectInputAndResult();

@@ -1,4 +1,6 @@
-import { expectResults, fillFields, pressControl, queryResult } from '@test/interactions';
+import { expectResults, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { createHostRoutes, openSupernet, parseReport } from './calculatorHelpers';
@@ -63,7 +65,7 @@ describe('invalid lines', () => {
 
   it('counts them in the copied block', async () => {
     const { user, clipboard } = await openSupernet(LINES);
-    await pressControl(user, 'Copy all results');
+    await user.press(getButton('Copy all results'));
     expect(parseReport(clipboard.text)).toMatchObject({ 'Invalid lines, not covered': '1' });
   });
 
@@ -108,7 +110,7 @@ describe('how the list was read', () => {
   it('resets the checkboxes on Clear', async () => {
     const { user } = await openSupernet(OUTLIER_LINES);
     await user.press(getCheckbox('10.0.16.0/24'));
-    await pressControl(user, 'Clear');
+    await user.press(getButton('Clear'));
     expect(screen.getByLabelText('Prefixes')).toHaveDisplayValue('');
     await fillFields(user, { Prefixes: OUTLIER_LINES.join('\n') });
     expect(getCheckbox('10.0.16.0/24')).toBeChecked();
@@ -142,7 +144,7 @@ describe('outlier', () => {
 
   it('unchecks the prefix on "Leave it out"', async () => {
     const { user } = await openSupernet(OUTLIER_LINES);
-    await pressControl(user, 'Leave it out');
+    await user.press(getButton('Leave it out'));
     expect(getCheckbox('10.0.16.0/24')).not.toBeChecked();
     expectResults({ [SUPERNET_LABEL]: '10.0.0.0/23' });
   });

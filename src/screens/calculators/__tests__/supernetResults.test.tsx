@@ -1,10 +1,6 @@
-import {
-  expectResults,
-  fillFields,
-  getButtonByLabelStart,
-  pressControl,
-  queryResult,
-} from '@test/interactions';
+import { expectResults, queryResult } from '@test/calculators';
+import { fillFields } from '@test/interactions';
+import { getButton, getButtonByLabelStart, getRadio } from '@test/queries';
 import { screen } from '@testing-library/react-native';
 
 import { createHostRoutes, openSupernet, parseReport } from './calculatorHelpers';
@@ -13,7 +9,7 @@ const LINES = ['10.0.0.0/24', '10.0.1.0/24', '10.0.3.0/24', '10.0.6.0/24'];
 const EXACT_ROUTES = '10.0.0.0/23\n10.0.3.0/24\n10.0.6.0/24';
 
 async function copyText({ user, clipboard }, buttonLabel) {
-  await pressControl(user, buttonLabel);
+  await user.press(getButton(buttonLabel));
   return clipboard.text;
 }
 
@@ -85,7 +81,7 @@ describe('tighter summary', () => {
 
   it('steps down to the routes with the least excess', async () => {
     const app = await openSupernet(LINES);
-    await pressControl(app.user, 'Decrease route limit');
+    await app.user.press(getButton('Decrease route limit'));
     expect(await copyText(app, 'Copy all routes')).toBe('10.0.0.0/22\n10.0.6.0/24');
     expect(getButtonByLabelStart('Copy 10.0.0.0/22')).toHaveTextContent(/256 extra/);
   });
@@ -112,7 +108,7 @@ describe('tighter summary', () => {
   it('returns to the exact aggregation on "Make it exact"', async () => {
     const app = await openSupernet(LINES);
     await fillFields(app.user, { 'Route limit': '1' });
-    await pressControl(app.user, /^Make it exact/);
+    await app.user.press(getButton(/^Make it exact/));
     expect(await copyText(app, 'Copy all routes')).toBe(EXACT_ROUTES);
   });
 
@@ -124,7 +120,7 @@ describe('tighter summary', () => {
 
   it('lowers the limit when the list shrinks below it', async () => {
     const { user } = await openSupernet(LINES);
-    await pressControl(user, 'Decrease route limit');
+    await user.press(getButton('Decrease route limit'));
     await fillFields(user, { Prefixes: LINES.slice(0, 2).join('\n') });
     expect(screen.getByLabelText('Route limit')).toHaveDisplayValue('1');
   });
@@ -139,15 +135,15 @@ describe('configuration', () => {
     ['Discard route', /^ip route 10\.0\.0\.0 255\.255\.248\.0 Null0 254$/],
   ])('shows and copies the %s commands for the supernet', async (kindLabel, expectedPattern) => {
     const app = await openSupernet(LINES);
-    await pressControl(app.user, kindLabel, 'radio');
+    await app.user.press(getRadio(kindLabel));
     expect(screen.getByText(expectedPattern)).toBeOnTheScreen();
     expect(await copyText(app, 'Copy configuration')).toMatch(expectedPattern);
   });
 
   it('writes a comment in place of a discard route that equals an input prefix', async () => {
     const app = await openSupernet(LINES);
-    await pressControl(app.user, 'Tighter summary', 'radio');
-    await pressControl(app.user, 'Discard route', 'radio');
+    await app.user.press(getRadio('Tighter summary'));
+    await app.user.press(getRadio('Discard route'));
     expect((await copyText(app, 'Copy configuration')).split('\n')).toEqual([
       'ip route 10.0.0.0 255.255.254.0 Null0 254',
       expect.stringMatching(/^! 10\.0\.3\.0\/24 /),
@@ -157,28 +153,28 @@ describe('configuration', () => {
 
   it('writes only a comment for a /0', async () => {
     const app = await openSupernet(['10.0.0.0/8', '192.168.0.0/16']);
-    await pressControl(app.user, 'BGP', 'radio');
+    await app.user.press(getRadio('BGP'));
     expect(await copyText(app, 'Copy configuration')).toMatch(/^! .*default route$/);
   });
 
   it('warns when a command would discard the extra addresses', async () => {
     const { user } = await openSupernet(LINES);
-    await pressControl(user, 'OSPF', 'radio');
+    await user.press(getRadio('OSPF'));
     expect(screen.getByRole('alert')).toHaveTextContent(/extra addresses to Null0/);
   });
 
   it('copies every line of a shortened configuration', async () => {
     const app = await openSupernet(createHostRoutes(12));
-    await pressControl(app.user, 'Tighter summary', 'radio');
+    await app.user.press(getRadio('Tighter summary'));
     expect((await copyText(app, 'Copy configuration')).split('\n')).toHaveLength(12);
   });
 
   it('expands a shortened configuration on "Show all"', async () => {
     const lastLinePattern = /permit 10\.0\.0\.22\/32/;
     const { user } = await openSupernet(createHostRoutes(12));
-    await pressControl(user, 'Tighter summary', 'radio');
+    await user.press(getRadio('Tighter summary'));
     expect(screen.queryByText(lastLinePattern)).not.toBeOnTheScreen();
-    await pressControl(user, 'Show all 12 lines');
+    await user.press(getButton('Show all 12 lines'));
     expect(screen.getByText(lastLinePattern)).toBeOnTheScreen();
   });
 });

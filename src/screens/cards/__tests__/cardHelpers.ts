@@ -1,16 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '@test/fakeServices';
+import { createServicesWithStars } from '@test/fakeServices';
+import { getCheckbox } from '@test/queries';
 import { openTab } from '@test/renderApp';
+import { screen } from '@testing-library/react-native';
 
 import { CARDS } from '@/content/cardCatalog';
-
-export function createServicesWithStars(cards) {
-  const services = createFakeServices();
-  for (const { id } of cards) {
-    services.starRepo.stars.set(id, { cardId: id, starredAt: '2027-01-01T00:00:00.000Z' });
-  }
-  return services;
-}
 
 export function openCards(window, starredCards = []) {
   return openTab('Cards', { window, services: createServicesWithStars(starredCards) });
@@ -34,5 +27,5 @@ export function getStars({ title }) {
 }
 
 export function getStarredOnlyToggle() {
-  return screen.getByRole('checkbox', { name: 'Starred only' });
+  return getCheckbox('Starred only');
 }

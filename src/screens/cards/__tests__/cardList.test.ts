@@ -1,6 +1,6 @@
+import { getButton, getHeading, matchPrefix } from '@test/queries';
+import { LAYOUTS, PHONE, rotateWindow, setWindow, TABLET } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { PHONE, setWindow, TABLET } from '@test/renderApp';
-import { getButton, getHeading, LAYOUTS, matchPrefix, rotateWindow } from '@test/screenHelpers';
 
 import { CARDS } from '@/content/cardCatalog';
 import { describeLink } from '@/content/describeLink';

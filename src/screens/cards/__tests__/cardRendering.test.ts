@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { getHeading, matchPrefix } from '@test/queries';
 import { openTab } from '@test/renderApp';
-import { getHeading, matchPrefix } from '@test/screenHelpers';
+import { screen } from '@testing-library/react-native';
 
 import { CARDS } from '@/content/cardCatalog';
 

@@ -1,17 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { createServicesWithStars } from '@test/fakeServices';
+import { selectTab } from '@test/interactions';
+import { getButton } from '@test/queries';
 import { openTab, restartApp } from '@test/renderApp';
-import { getButton, LAYOUTS } from '@test/screenHelpers';
+import { LAYOUTS } from '@test/windows';
+import { act, screen } from '@testing-library/react-native';
 
 import { CARDS } from '@/content/cardCatalog';
 
-import {
-  createServicesWithStars,
-  getListedIds,
-  getRow,
-  getStarredOnlyToggle,
-  getStars,
-  openCards,
-} from './cardHelpers';
+import { getListedIds, getRow, getStarredOnlyToggle, getStars, openCards } from './cardHelpers';
 
 const CARD = CARDS[1];
 const NO_STARS_TEXT = 'Star cards to collect them here';
@@ -29,7 +25,7 @@ describe.each(LAYOUTS)('stars on a %s', (_, window) => {
     await user.press(getRow(CARD));
     await user.press(getStars(CARD).at(-1));
     await restartApp(services, window);
-    await user.press(screen.getByLabelText('Cards'));
+    await selectTab(user, 'Cards');
     expect(getStars(CARD)[0]).toBeChecked();
   });
 

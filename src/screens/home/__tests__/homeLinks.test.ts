@@ -1,13 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { createServicesWithPrefs } from '@test/fakeServices';
+import { getButton, getButtonByLabelStart, getHeading, toPlainText } from '@test/queries';
 import { renderApp } from '@test/renderApp';
-import {
-  createServicesWithPrefs,
-  getButton,
-  getHeading,
-  LAYOUTS,
-  matchPrefix,
-  toPlainText,
-} from '@test/screenHelpers';
+import { LAYOUTS } from '@test/windows';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { CALCULATORS } from '@/content/calculatorCatalog';
 import { CARDS } from '@/content/cardCatalog';
@@ -41,7 +36,7 @@ describe.each(LAYOUTS)('Home on a %s', (_, window) => {
 
   it.each(CALCULATORS)('opens $title from its shortcut', async ({ title }) => {
     const { user } = await openHome();
-    await user.press(getButton(matchPrefix(title)));
+    await user.press(getButtonByLabelStart(title));
     expect(getHeading(title)).toBeOnTheScreen();
   });
 

@@ -1,22 +1,17 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { createFakeServices } from '@test/fakeServices';
+import { createServicesWithPrefs, createServicesWithStars } from '@test/fakeServices';
+import { createEntry } from '@test/fixtures/records';
+import { getButton, getCheckbox, getHeading } from '@test/queries';
 import { renderApp } from '@test/renderApp';
-import { createServicesWithPrefs, getButton, getHeading, LAYOUTS } from '@test/screenHelpers';
+import { LAYOUTS } from '@test/windows';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { CARDS } from '@/content/cardCatalog';
 
-const TIMESTAMP = '2027-01-05T12:00:00.000Z';
-
 /** Stores one journal entry, two stars on bundled cards and one star on a removed card. */
 function createPopulatedServices() {
-  const services = createFakeServices();
-  for (const cardId of [CARDS[1].id, CARDS[2].id, 'card-removed']) {
-    services.starRepo.stars.set(cardId, { cardId, starredAt: TIMESTAMP });
-  }
-  const timestamps = { occurredAt: TIMESTAMP, createdAt: TIMESTAMP, updatedAt: TIMESTAMP };
-  const entry = { id: 'entry-1', title: 'Core swap', body: '', tag: 'Change', ...timestamps };
-  services.journalRepo.entries.set(entry.id, entry);
+  const services = createServicesWithStars([CARDS[1], CARDS[2], { id: 'card-removed' }]);
+  services.journalRepo.entries.set('entry-1', createEntry('entry-1'));
   return services;
 }
 
@@ -30,7 +25,7 @@ describe.each(LAYOUTS)('Home counts on a %s', (_, window) => {
   it('open the starred cards', async () => {
     const { user } = await renderApp({ window, services: createPopulatedServices() });
     await user.press(getButton('Starred cards, 2'));
-    expect(screen.getByRole('checkbox', { name: 'Starred only' })).toBeChecked();
+    expect(getCheckbox('Starred only')).toBeChecked();
   });
 
   it('open the journal', async () => {
@@ -42,7 +37,7 @@ describe.each(LAYOUTS)('Home counts on a %s', (_, window) => {
   it('include a new star on return to Home', async () => {
     const { user } = await renderApp({ window });
     await user.press(getButton(/^Today’s concept/));
-    await user.press(screen.getByRole('checkbox', { name: /^Star: / }));
+    await user.press(getCheckbox(/^Star: /));
     await user.press(getButton('Go back'));
     expect(getButton('Starred cards, 1')).toBeOnTheScreen();
   });

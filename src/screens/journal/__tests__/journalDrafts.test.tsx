@@ -1,18 +1,16 @@
+import { advanceTime, emitAppState } from '@test/interactions';
+import { getButton } from '@test/queries';
+import { LAYOUTS, PHONE, rotateWindow, setWindow, TABLET } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { PHONE, setWindow, TABLET } from '@test/renderApp';
 
 import {
-  advanceTime,
   getBodyField,
-  getButton,
   getRow,
-  LAYOUTS,
   openDirtyEditor,
   openNewEntry,
   openSwapEntry,
   queryDraftRow,
   restartOnJournal,
-  setAppState,
   SWAP_ENTRY,
 } from './journalHelpers';
 
@@ -28,7 +26,7 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
 
   it('offers the draft of an edited entry after a restart, beside the saved text', async () => {
     const { user, services } = await openDirtyEditor(window);
-    await setAppState('background');
+    await emitAppState('background');
     await restartOnJournal(services, window);
     expect(getRow(SWAP_ENTRY)).toHaveTextContent(/Moved the uplinks/);
     await user.press(queryDraftRow());
@@ -41,13 +39,13 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
     await advanceTime(500);
     expect(screen.getByRole('alert')).toHaveTextContent(/draft could not be stored/);
     journalRepo.failWrites(false);
-    await setAppState('background');
+    await emitAppState('background');
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
   it('keeps the editor text on rotation', async () => {
     await openDirtyEditor(window);
-    await setWindow({ width: window.height, height: window.width });
+    await setWindow(rotateWindow(window));
     expect(getBodyField()).toHaveDisplayValue('Unsaved text');
   });
 });
@@ -55,13 +53,13 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
 it.each(['inactive', 'background'])('stores the draft at once when the app is %s', async state => {
   const { journalRepo } = await openDirtyEditor();
   expect(journalRepo.drafts.size).toBe(0);
-  await setAppState(state);
+  await emitAppState(state);
   expect(journalRepo.drafts.get('swap').body).toBe('Unsaved text');
 });
 
 it('stores no draft of an untouched new entry', async () => {
   const { journalRepo } = await openNewEntry();
-  await setAppState('background');
+  await emitAppState('background');
   expect(journalRepo.drafts.size).toBe(0);
 });
 

@@ -1,12 +1,12 @@
+import { advanceTime, selectTab } from '@test/interactions';
+import { getButton } from '@test/queries';
+import { PHONE, TABLET } from '@test/windows';
 import { act, screen } from '@testing-library/react-native';
-import { PHONE, TABLET } from '@test/renderApp';
 import { BackHandler, Platform } from 'react-native';
 
 import {
-  advanceTime,
   FLAP_ENTRY,
   getBodyField,
-  getButton,
   getRow,
   openDirtyEditor,
   openSwapEntry,
@@ -35,7 +35,7 @@ describe.each([
   ['system Back on a phone', PHONE, pressSystemBack],
   ['another row on a tablet', TABLET, user => user.press(getRow(FLAP_ENTRY))],
   ['New Entry on a tablet', TABLET, user => user.press(getButton('New Entry'))],
-  ['another tab on a tablet', TABLET, user => user.press(screen.getByLabelText('Calculators'))],
+  ['another tab on a tablet', TABLET, user => selectTab(user, 'Calculators')],
   ['system Back on a tablet', TABLET, pressSystemBack],
 ])('%s', (_exit, window, leaveEditor) => {
   async function answerDialog(answer) {
@@ -75,7 +75,7 @@ describe.each([
 it('does not ask when the open row or the Journal tab is pressed again', async () => {
   const { user } = await openDirtyEditor(TABLET);
   await user.press(getRow(SWAP_ENTRY));
-  await user.press(screen.getByLabelText('Journal'));
+  await selectTab(user, 'Journal');
   expect(queryDiscardDialog()).toBeNull();
   expect(getBodyField()).toHaveDisplayValue('Unsaved text');
 });

@@ -1,13 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '@test/fakeServices';
 import { createEntry } from '@test/fixtures/records';
-import { openTab, PHONE, restartApp, TABLET } from '@test/renderApp';
-import { AppState } from 'react-native';
-
-export const LAYOUTS = [
-  ['phone', PHONE],
-  ['tablet', TABLET],
-];
+import { selectTab } from '@test/interactions';
+import { getButton, getButtonByLabelStart, queryButton } from '@test/queries';
+import { openTab, restartApp } from '@test/renderApp';
+import { PHONE } from '@test/windows';
+import { screen } from '@testing-library/react-native';
 
 /** Returns a local time in March 2026. `openJournal` sets the clock to noon on the 10th. */
 export const createTimestamp = (day, hours, minutes = 0) =>
@@ -27,13 +24,11 @@ export const FLAP_ENTRY = createEntry('flap', {
   occurredAt: createTimestamp(9, 23, 30),
 });
 
-export const getButton = name => screen.getByRole('button', { name });
-export const queryButton = name => screen.queryByRole('button', { name });
 export const getTitleField = () => screen.getByLabelText('Title');
 export const getBodyField = () => screen.getByLabelText('Details');
 export const queryDraftRow = () => queryButton(/, Unsaved draft · /);
 export const queryDiscardDialog = () => screen.queryByText('Discard changes?');
-export const getRow = ({ title, tag }) => getButton(new RegExp(`^${title}, ${tag}, `));
+export const getRow = ({ title, tag }) => getButtonByLabelStart(`${title}, ${tag}, `);
 
 export function getListedTitles() {
   return screen
@@ -49,7 +44,6 @@ export function createJournalServices(entries = [FLAP_ENTRY, SWAP_ENTRY]) {
 
 export function openJournal(window = PHONE, services = createJournalServices()) {
   jest.setSystemTime(new Date(createTimestamp(10, 12)));
-  AppState.addEventListener.mockClear();
   return openTab('Journal', { window, services });
 }
 
@@ -75,13 +69,6 @@ export async function openDirtyEditor(window = PHONE) {
 export async function restartOnJournal(services, window = PHONE) {
   jest.clearAllTimers();
   const app = await restartApp(services, window);
-  await app.user.press(screen.getByLabelText('Journal'));
+  await selectTab(app.user, 'Journal');
   return app;
-}
-
-export const advanceTime = milliseconds => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-
-export function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(async () => listeners.forEach(([, listener]) => listener(appState)));
 }

@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
 import { createEntry } from '@test/fixtures/records';
 import { createVersion1Storage, getVersion1Records } from '@test/fixtures/version1Storage';
+import { getButton, getCheckbox } from '@test/queries';
+import { LAYOUTS } from '@test/windows';
+import { act, screen } from '@testing-library/react-native';
 
 import { createRepositories } from '@/services/storage/createRepositories';
 
@@ -9,17 +11,14 @@ import {
   createJournalServices,
   createTimestamp,
   FLAP_ENTRY,
-  getButton,
   getListedTitles,
   getRow,
   getTitleField,
-  LAYOUTS,
   openJournal,
   SWAP_ENTRY,
 } from './journalHelpers';
 
 const getSearchField = () => screen.getByLabelText('Search entries');
-const getTagChip = name => screen.getByRole('checkbox', { name });
 
 describe.each(LAYOUTS)('on a %s', (_layout, window) => {
   it('lists entries newest first by occurredAt, under one heading a day', async () => {
@@ -50,14 +49,14 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
     const { user } = await openJournal(window);
     await user.paste(getSearchField(), 'core');
     expect(getListedTitles()).toHaveLength(2);
-    await user.press(getTagChip('Incident'));
+    await user.press(getCheckbox('Incident'));
     expect(getListedTitles()).toEqual(['BGP flap']);
   });
 
   it('shows a saved entry that the filters would hide', async () => {
     const { user } = await openJournal(window);
     await user.paste(getSearchField(), 'core');
-    await user.press(getTagChip('Incident'));
+    await user.press(getCheckbox('Incident'));
     await user.press(getButton('New Entry'));
     await user.paste(getTitleField(), 'Spare optics');
     await user.press(getButton('Save'));
@@ -66,7 +65,7 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
 
   it('copies only the filtered list', async () => {
     const { user, clipboard } = await openJournal(window);
-    await user.press(getTagChip('Incident'));
+    await user.press(getCheckbox('Incident'));
     await user.press(getButton('Copy 1 listed entry'));
     expect(clipboard.text).toBe(formatEntries([FLAP_ENTRY]));
   });
@@ -92,7 +91,7 @@ describe.each(LAYOUTS)('on a %s', (_layout, window) => {
 
 it('offers to clear the filters when nothing matches', async () => {
   const { user } = await openJournal();
-  await user.press(getTagChip('Learning'));
+  await user.press(getCheckbox('Learning'));
   await user.paste(getSearchField(), 'absent');
   expect(screen.getByText('No entries match')).toBeOnTheScreen();
   await user.press(getButton('Show all entries'));
@@ -101,8 +100,8 @@ it('offers to clear the filters when nothing matches', async () => {
 
 it('clears the tag filter when its chip is pressed again', async () => {
   const { user } = await openJournal();
-  await user.press(getTagChip('Change'));
-  await user.press(getTagChip('Change'));
+  await user.press(getCheckbox('Change'));
+  await user.press(getCheckbox('Change'));
   expect(getListedTitles()).toHaveLength(2);
 });
 

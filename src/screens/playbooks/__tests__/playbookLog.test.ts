@@ -1,5 +1,6 @@
+import { getButton, getHeading } from '@test/queries';
+import { LAYOUTS } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { getButton, getHeading, LAYOUTS } from '@test/screenHelpers';
 
 import { CAUSE_ROUTE, PLAYBOOK, runPlaybook, THIRD_CHECK_ROUTE } from './playbookHelpers';
 

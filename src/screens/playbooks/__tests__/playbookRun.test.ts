@@ -1,13 +1,13 @@
+import { findRoute } from '@test/playbooks';
+import { getButton, getHeading, isTextBefore, toPlainText } from '@test/queries';
+import { LAYOUTS, PHONE } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { PHONE } from '@test/renderApp';
-import { getButton, getHeading, isTextBefore, LAYOUTS, toPlainText } from '@test/screenHelpers';
 
 import { describeLink } from '@/content/describeLink';
 import { PLAYBOOKS } from '@/content/playbookCatalog';
 
 import {
   CAUSE_ROUTE,
-  findRoute,
   getPrompt,
   queryPathEntries,
   runPlaybook,

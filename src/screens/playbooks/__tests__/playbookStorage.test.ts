@@ -1,16 +1,15 @@
+import { createServicesWithPrefs } from '@test/fakeServices';
+import { chooseObservations, findRoute, getPlaybookRow, openPlaybookList } from '@test/playbooks';
+import { getButton } from '@test/queries';
+import { restartApp } from '@test/renderApp';
+import { LAYOUTS, rotateWindow, setWindow } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { restartApp, setWindow } from '@test/renderApp';
-import { createServicesWithPrefs, getButton, LAYOUTS, rotateWindow } from '@test/screenHelpers';
 
 import { PLAYBOOKS } from '@/content/playbookCatalog';
 
 import {
   CAUSE_ROUTE,
-  chooseObservations,
-  findRoute,
-  getPlaybookRow,
   getPrompt,
-  openPlaybookList,
   PLAYBOOK,
   runPlaybook,
   THIRD_CHECK_ROUTE,
@@ -40,7 +39,7 @@ describe.each(LAYOUTS)('a run in progress on a %s', (_, window) => {
     const { user, services } = await runPlaybook(window, THIRD_CHECK_ROUTE);
     await restartApp(services, window);
     await openPlaybookList(user);
-    await user.press(getPlaybookRow());
+    await user.press(getPlaybookRow(PLAYBOOK));
     expect(getPrompt(THIRD_CHECK_ROUTE.step)).toBeOnTheScreen();
   });
 
@@ -48,7 +47,7 @@ describe.each(LAYOUTS)('a run in progress on a %s', (_, window) => {
     const services = createServicesWithPrefs({ playbookRuns: [STORED_RUN] });
     const { user } = await runPlaybook(window, OTHER_ROUTE, services);
     await user.press(getButton('Go back'));
-    expect(getPlaybookRow()).toHaveTextContent(/Resume at step 3/);
+    expect(getPlaybookRow(PLAYBOOK)).toHaveTextContent(/Resume at step 3/);
     expect(getPlaybookRow(OTHER_ROUTE.playbook)).toHaveTextContent(/Resume at step 2/);
   });
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setWindow } from '@test/renderApp';
-import { LAYOUTS, rotateWindow, toPlainText } from '@test/screenHelpers';
+import { advanceTime, fireOnHandlerOwner } from '@test/interactions';
+import { toPlainText } from '@test/queries';
+import { LAYOUTS, rotateWindow, setWindow } from '@test/windows';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { colors, fonts } from '@/config/theme';
@@ -23,7 +24,8 @@ function queryOptionExplanation(index) {
 }
 
 async function fireLayout(element, y, height) {
-  await fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y, width: 390, height } } });
+  const layout = { x: 0, y, width: 390, height };
+  await fireOnHandlerOwner(element, 'onLayout', { nativeEvent: { layout } });
 }
 
 describe.each(LAYOUTS)('answering on a %s', (_, window) => {
@@ -95,7 +97,7 @@ describe.each(LAYOUTS)('answering on a %s', (_, window) => {
 
   it('shows no score, verdict or timer', async () => {
     await answerQuestion(WRONG_INDEX);
-    await act(() => jest.advanceTimersByTime(60_000));
+    await advanceTime(60_000);
     expect(
       screen.queryByText(/^(score|streak|passed|failed)\b|^\d+ ?(%|\/|:\d|correct)/i)
     ).toBeNull();

@@ -1,10 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { createServicesWithPrefs } from '@test/fakeServices';
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRadio,
+  listAncestors,
+  matchPrefix,
+  toPlainText,
+} from '@test/queries';
 import { openTab } from '@test/renderApp';
-import { createServicesWithPrefs, getButton, matchPrefix, toPlainText } from '@test/screenHelpers';
+import { screen } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/content/questionCatalog';
 
-export const NO_FILTERS = { track: null, difficulty: null, topic: null, isSavedOnly: false };
+import { NO_FILTERS } from '../questionFilters';
 
 export function openQuestions(window, { filters = {}, ...prefs } = {}) {
   const lastQuestionFilters = { ...NO_FILTERS, ...filters };
@@ -33,7 +42,7 @@ export function getRow({ stem }) {
 }
 
 export function getStem({ stem }) {
-  return screen.getByRole('heading', { name: toPlainText(stem) });
+  return getHeading(toPlainText(stem));
 }
 
 export function getOption(index) {
@@ -41,19 +50,11 @@ export function getOption(index) {
 }
 
 export function getDetailScrollView() {
-  let element = getOption(0);
-  while (element.type !== 'RCTScrollView') {
-    element = element.parent;
-  }
-  return element;
+  return listAncestors(getOption(0)).find(({ type }) => type === 'RCTScrollView');
 }
 
 export function getBookmark() {
-  return screen.getByRole('checkbox', { name: 'Save question' });
-}
-
-export function getRadio(name) {
-  return screen.getByRole('radio', { name });
+  return getCheckbox('Save question');
 }
 
 export function getCountText(questions) {

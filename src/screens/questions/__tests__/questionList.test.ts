@@ -1,6 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { selectTab } from '@test/interactions';
+import { getButton, getCheckbox, getRadio, toPlainText } from '@test/queries';
 import { restartApp } from '@test/renderApp';
-import { getButton, LAYOUTS, toPlainText } from '@test/screenHelpers';
+import { LAYOUTS } from '@test/windows';
+import { screen, within } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/content/questionCatalog';
 
@@ -8,7 +10,6 @@ import {
   chooseTopic,
   findQuestions,
   getCountText,
-  getRadio,
   getRow,
   openQuestions,
   queryRow,
@@ -67,7 +68,7 @@ describe.each(LAYOUTS)('question list on a %s', (_, window) => {
     await user.press(getRadio('Expert'));
     await chooseTopic(user, TOPIC);
     await restartApp(services, window);
-    await user.press(screen.getByLabelText('Questions'));
+    await selectTab(user, 'Questions');
     expect(getRadio('Data Center')).toBeChecked();
     expect(getRadio('Expert')).toBeChecked();
     expect(getButton(`Topic: ${TOPIC}`)).toBeOnTheScreen();
@@ -88,7 +89,7 @@ describe.each(LAYOUTS)('question list on a %s', (_, window) => {
 
   it('lists only saved questions under the Saved filter', async () => {
     const { user } = await openQuestions(window, { savedQuestionIds: [SECOND.id, 'removed-001'] });
-    await user.press(screen.getByRole('checkbox', { name: 'Saved' }));
+    await user.press(getCheckbox('Saved'));
     expect(getCountText([SECOND])).toBeOnTheScreen();
     expect(getRow(SECOND)).toHaveAccessibleName(/, saved$/);
   });

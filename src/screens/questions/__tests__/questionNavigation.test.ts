@@ -1,19 +1,20 @@
+import { createServicesWithPrefs } from '@test/fakeServices';
+import { getButton, getHeading, getRadio, queryButton } from '@test/queries';
+import { renderApp, restartApp } from '@test/renderApp';
+import { LAYOUTS, PHONE, setWindow, TABLET } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { PHONE, renderApp, restartApp, setWindow, TABLET } from '@test/renderApp';
-import { createServicesWithPrefs, getButton, getHeading, LAYOUTS } from '@test/screenHelpers';
 import { FlatList } from 'react-native';
 
 import { describeLink } from '@/content/describeLink';
 import { QUESTIONS } from '@/content/questionCatalog';
 
+import { NO_FILTERS } from '../questionFilters';
 import {
   findQuestions,
   getDetailScrollView,
   getOption,
-  getRadio,
   getRow,
   getStem,
-  NO_FILTERS,
   openQuestion,
   openQuestions,
   queryExplanation,
@@ -77,7 +78,7 @@ describe.each(LAYOUTS)('moving between questions on a %s', (_, window) => {
     const { user } = await renderApp({ services, window });
     await user.press(getButton(/^Continue studying/));
     expect(getStem(FIRST)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^(Previous|Next)$/ })).toBeNull();
+    expect(queryButton(/^(Previous|Next)$/)).toBeNull();
   });
 
   it('resumes at the last question after a restart', async () => {

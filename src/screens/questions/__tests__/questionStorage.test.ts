@@ -1,17 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { createServicesWithPrefs } from '@test/fakeServices';
+import { selectTab } from '@test/interactions';
+import { getButton, getHeading, getRadio } from '@test/queries';
 import { openTab, restartApp } from '@test/renderApp';
-import { createServicesWithPrefs, getButton, getHeading, LAYOUTS } from '@test/screenHelpers';
+import { LAYOUTS } from '@test/windows';
+import { screen } from '@testing-library/react-native';
 
 import { QUESTIONS } from '@/content/questionCatalog';
 
-import {
-  getBookmark,
-  getRadio,
-  getRow,
-  getStem,
-  NO_FILTERS,
-  openQuestion,
-} from './questionHelpers';
+import { NO_FILTERS } from '../questionFilters';
+import { getBookmark, getRow, getStem, openQuestion } from './questionHelpers';
 
 const [FIRST, SECOND, THIRD] = QUESTIONS;
 
@@ -29,7 +26,7 @@ describe.each(LAYOUTS)('bookmarks on a %s', (_, window) => {
     const { user, services } = await openQuestion(SECOND, window);
     await user.press(getBookmark());
     await restartApp(services, window);
-    await user.press(screen.getByLabelText('Questions'));
+    await selectTab(user, 'Questions');
     expect(getRow(SECOND)).toHaveAccessibleName(/, saved$/);
   });
 

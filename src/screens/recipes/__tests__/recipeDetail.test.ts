@@ -1,14 +1,8 @@
+import { emitAppState, selectTab } from '@test/interactions';
+import { getButton, getHeading, isTextBefore, toPlainText } from '@test/queries';
+import { restartApp } from '@test/renderApp';
+import { LAYOUTS, rotateWindow, setWindow } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { restartApp, setWindow } from '@test/renderApp';
-import {
-  emitAppState,
-  getButton,
-  getHeading,
-  isTextBefore,
-  LAYOUTS,
-  rotateWindow,
-  toPlainText,
-} from '@test/screenHelpers';
 
 import { describeLink } from '@/content/describeLink';
 import { RECIPES } from '@/content/recipeCatalog';
@@ -114,7 +108,7 @@ describe.each(LAYOUTS)('recipe detail on a %s', (_, window) => {
     await emitAppState('background');
     expect(JSON.stringify([prefsRepo.prefs, ...journalRepo.drafts.values()])).not.toContain(VALUE);
     await restartApp(services, window);
-    await user.press(screen.getByLabelText('Recipes'));
+    await selectTab(user, 'Recipes');
     await user.press(getRow(RECIPE));
     expect(getField()).toHaveDisplayValue('');
   });

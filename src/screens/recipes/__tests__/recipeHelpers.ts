@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { matchPrefix } from '@test/queries';
 import { openTab } from '@test/renderApp';
-import { matchPrefix } from '@test/screenHelpers';
+import { screen } from '@testing-library/react-native';
 
 function getRowPattern({ title, platform }) {
   return matchPrefix(`${title}, ${platform}`);

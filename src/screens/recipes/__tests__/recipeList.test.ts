@@ -1,6 +1,7 @@
+import { getButton, getHeading, isTextBefore, queryButton } from '@test/queries';
+import { openTab } from '@test/renderApp';
+import { LAYOUTS, PHONE, rotateWindow, setWindow, TABLET } from '@test/windows';
 import { screen } from '@testing-library/react-native';
-import { openTab, PHONE, setWindow, TABLET } from '@test/renderApp';
-import { getButton, getHeading, isTextBefore, LAYOUTS, rotateWindow } from '@test/screenHelpers';
 
 import { RECIPES } from '@/content/recipeCatalog';
 
@@ -58,7 +59,7 @@ it('keeps the values of each recipe separate in the split view', async () => {
   const { user } = await openRecipe(FIRST, TABLET);
   await user.paste(getField(FIRST), 'first value');
   await user.press(getRow(SECOND));
-  expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
+  expect(queryButton('Clear')).toBeNull();
   await user.paste(getField(SECOND), 'second value');
   await user.press(getRow(FIRST));
   expect(getField(FIRST)).toHaveDisplayValue('first value');
