@@ -4,6 +4,7 @@ import { getById } from './getById';
 import { PLAYBOOKS } from './playbookCatalog';
 import { QUESTIONS } from './questionCatalog';
 import { RECIPES } from './recipeCatalog';
+import { removeBackticks } from './removeBackticks';
 import type { RelatedLink } from './schemas';
 
 /** Returns the two lines that name the target of `link`. Throws if the target does not exist. */
@@ -19,7 +20,7 @@ export function describeLink({ kind, id }: RelatedLink): { title: string; subtit
       return { title: getById(RECIPES, id).title, subtitle: 'Recipe' };
     case 'question': {
       const { stem, topic } = getById(QUESTIONS, id);
-      return { title: stem.replace(/`/g, ''), subtitle: `Question · ${topic}` };
+      return { title: removeBackticks(stem), subtitle: `Question · ${topic}` };
     }
   }
 }

@@ -1,8 +1,10 @@
 import { normalizeField } from '@/calculators/normalizeText';
 
+import { removeBackticks } from './removeBackticks';
+
 /** Backticks mark inline code and are not displayed, so they must not affect a match. */
 function foldText(text: string): string {
-  return normalizeField(text).toLowerCase().replace(/`/g, '');
+  return removeBackticks(normalizeField(text).toLowerCase());
 }
 
 /**

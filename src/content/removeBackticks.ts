@@ -1,0 +1,4 @@
+/** Returns bundled prose without the backticks that mark its inline code. */
+export function removeBackticks(text: string): string {
+  return text.replace(/`/g, '');
+}
