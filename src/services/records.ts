@@ -6,7 +6,7 @@ export const SCHEMA_VERSION = 1;
 
 export const JOURNAL_TAGS = ['Change', 'Incident', 'Learning', 'Note'] as const;
 
-const timestamp = z.iso.datetime();
+const timestampSchema = z.iso.datetime();
 
 export const journalDraftSchema = z.object({
   /** The id of the entry that the draft edits, or will create. */
@@ -14,17 +14,17 @@ export const journalDraftSchema = z.object({
   title: z.string(),
   body: z.string(),
   tag: z.enum(JOURNAL_TAGS),
-  occurredAt: timestamp,
+  occurredAt: timestampSchema,
 });
 
 export const journalEntrySchema = journalDraftSchema.extend({
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
-export const cardStarSchema = z.object({ cardId: z.string(), starredAt: timestamp });
+export const cardStarSchema = z.object({ cardId: z.string(), starredAt: timestampSchema });
 
-const optionalId = z.string().nullable().catch(null);
+const optionalIdSchema = z.string().nullable().catch(null);
 
 const playbookRunSchema = z.object({ playbookId: z.string(), observations: z.array(z.string()) });
 
@@ -35,13 +35,13 @@ export const prefsSchema = z.object({
   installDate: z.iso.date().catch(() => formatISO(new Date(), { representation: 'date' })),
   lastQuestionFilters: z
     .object({
-      track: optionalId,
-      difficulty: optionalId,
-      topic: optionalId,
+      track: optionalIdSchema,
+      difficulty: optionalIdSchema,
+      topic: optionalIdSchema,
       isSavedOnly: z.boolean().catch(false),
     })
     .catch({ track: null, difficulty: null, topic: null, isSavedOnly: false }),
-  lastQuestionId: optionalId,
+  lastQuestionId: optionalIdSchema,
   savedQuestionIds: z.array(z.string()).catch([]),
   /** At most one run a playbook, most recent first. */
   playbookRuns: z.array(playbookRunSchema).catch([]),

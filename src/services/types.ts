@@ -17,14 +17,14 @@ export interface DateTimePickerProps {
 /** The platform's picker. It is open while it is mounted. */
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
 
-export interface JournalSnapshot {
+interface JournalSnapshot {
   entries: JournalEntry[];
   drafts: JournalDraft[];
   /** Records that failed validation. They stay in storage. */
   unreadableCount: number;
 }
 
-export interface StarSnapshot {
+interface StarSnapshot {
   stars: CardStar[];
   unreadableCount: number;
 }

@@ -8,7 +8,7 @@ import type { Enqueue } from './serialQueue';
 const PREFS_KEY = 'prefs';
 const CORRUPT_PREFS_KEY = 'prefs:corrupt';
 
-const datedPrefsSchema = z.object({ installDate: z.iso.date() });
+const prefsWithInstallDateSchema = z.object({ installDate: z.iso.date() });
 
 export function createPrefsRepo(storage: KeyValueStorage, enqueue: Enqueue): PrefsRepo {
   /** A failed read rejects, so defaults never replace prefs that merely could not be read. */
@@ -20,7 +20,7 @@ export function createPrefsRepo(storage: KeyValueStorage, enqueue: Enqueue): Pre
     }
     const prefs = storedPrefs ?? createDefaultPrefs();
     // A default `installDate` is today's date, so it must be stored or it would move every day.
-    if (json === null || parseRecord(json, datedPrefsSchema) === null) {
+    if (json === null || parseRecord(json, prefsWithInstallDateSchema) === null) {
       await storage.setItem(PREFS_KEY, serializeRecord(prefs));
     }
     return prefs;
