@@ -8,14 +8,9 @@ import {
   type LoneOperand,
   SEVERAL_PREFIXES_MESSAGE,
 } from './lineReading';
+import { inferNotation, type MaskNotation, readClassfulNetwork, readOperand } from './operand';
 import {
   ALL_ZEROS,
-  inferNotation,
-  type MaskNotation,
-  readClassfulNetwork,
-  readOperand,
-} from './operand';
-import {
   collapseWhitespace,
   containsAddressToken,
   containsPrefix,
@@ -78,7 +73,7 @@ function matchArguments(command: string, keywordPattern: RegExp): string[] | nul
     : null;
 }
 
-function requireLength(): LineReading {
+function createMissingLengthFailure(): LineReading {
   return createIncompleteFailure('Add a prefix length or a mask');
 }
 
@@ -133,20 +128,20 @@ function readNetworkStatement(command: string): LineReading | null {
     return null;
   }
   if (command.includes(' mask')) {
-    return readFirstOperand(tokens, 'mask', requireLength);
+    return readFirstOperand(tokens, 'mask', createMissingLengthFailure);
   }
   // OSPF and EIGRP take a wildcard here; DHCP pools and ASA take a mask.
   const [address, argument = ''] = tokens;
   const notation = address === ALL_ZEROS ? 'either' : inferNotation(argument);
   // A number after the address may be a length, so the network is not classful.
-  const readLoneAddress = /^\d/.test(argument) ? requireLength : readClassfulNetwork;
+  const readLoneAddress = /^\d/.test(argument) ? createMissingLengthFailure : readClassfulNetwork;
   return readFirstOperand(tokens, notation, readLoneAddress);
 }
 
 function readMaskedCommand(command: string): LineReading | null {
   const tokens = matchArguments(command, MASKED_COMMAND_PATTERN);
   return tokens && containsAddressToken(tokens)
-    ? readFirstOperand(tokens, 'mask', requireLength)
+    ? readFirstOperand(tokens, 'mask', createMissingLengthFailure)
     : null;
 }
 

@@ -15,7 +15,7 @@ export interface PrefixOperand extends OperandBase {
   length: number;
 }
 
-export interface RangeOperand extends OperandBase {
+interface RangeOperand extends OperandBase {
   kind: 'range';
   lastAddress: Address;
 }
@@ -28,7 +28,7 @@ export interface LoneOperand extends OperandBase {
 export type ResolvedOperand = PrefixOperand | RangeOperand;
 export type Operand = ResolvedOperand | LoneOperand;
 
-export interface SkippedReading {
+interface SkippedReading {
   skipReason: string;
 }
 

@@ -15,7 +15,7 @@ import {
   type LoneOperand,
   type Operand,
 } from './lineReading';
-import { getTokenFamily, isAddressToken, isMaskLike } from './tokens';
+import { ALL_ZEROS, getTokenFamily, isAddressToken, isMaskLike } from './tokens';
 
 /** How the dotted value after an address is written. */
 export type MaskNotation = 'mask' | 'wildcard' | 'either';
@@ -26,8 +26,7 @@ interface OperandMatch {
   nextIndex: number;
 }
 
-export const ALL_ZEROS = '0.0.0.0';
-export const ALL_ONES = '255.255.255.255';
+const ALL_ONES = '255.255.255.255';
 
 /** A mask starts with a one bit and a wildcard with a zero bit, /0 and /32 aside. */
 export function inferNotation(dottedText: string): MaskNotation {
@@ -106,7 +105,7 @@ export function readOperand(
   const family = getTokenFamily(token);
   const address = family.parse(token);
   if (!address.isValid) {
-    // Only the last token can be completed by typing on.
+    // Only the last token can be completed by further input.
     return index === tokens.length - 1 ? address : createFailure(address.message);
   }
   const start: LoneOperand = { kind: 'lone', family, address: address.value };

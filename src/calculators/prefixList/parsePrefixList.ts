@@ -26,7 +26,7 @@ export interface InvalidLine {
   failure: ParseFailure;
 }
 
-export interface SkippedLine {
+interface SkippedLine {
   lineNumber: number;
   text: string;
   skipReason: string;

@@ -126,8 +126,9 @@ function readTableLine(line: string, state: TableState): LineReading {
   if (EVPN_ROUTE_PATTERN.test(line)) {
     return createFailure('An EVPN route, not an IP prefix');
   }
-  const bareLine = line.replace(ROUTE_DISTINGUISHER_PATTERN, ' ');
-  const row = state.kind === 'bgp' ? separateBgpStatus(bareLine) : bareLine;
+  const lineWithoutDistinguisher = line.replace(ROUTE_DISTINGUISHER_PATTERN, ' ');
+  const row =
+    state.kind === 'bgp' ? separateBgpStatus(lineWithoutDistinguisher) : lineWithoutDistinguisher;
   const prefixCount = countPrefixes(splitTokens(row));
   if (QUOTED_PREFIX_PATTERN.test(row)) {
     return prefixCount > 1

@@ -6,8 +6,8 @@ import {
   type LoneOperand,
   type ResolvedOperand,
 } from './lineReading';
-import { ALL_ZEROS, hasHostBits, readOperand } from './operand';
-import { containsPrefix, isAddressToken, isPrefixStart } from './tokens';
+import { hasHostBits, readOperand } from './operand';
+import { ALL_ZEROS, containsPrefix, isAddressToken, isPrefixStart } from './tokens';
 
 export const AMBIGUOUS_ADDRESS_MESSAGE =
   'Could be a destination or a next hop. Add a prefix length';

@@ -3,6 +3,8 @@ import { ipv4 } from '../address/ipv4';
 import { ipv6 } from '../address/ipv6';
 import { joinPatterns } from './joinPatterns';
 
+export const ALL_ZEROS = '0.0.0.0';
+
 const SEPARATORS = '\\s,;|&"\'`()[\\]{}<>=*•·、。\\\\';
 const HYPHENATED_NAME = `[a-zA-Z]\\w*-[^${SEPARATORS}]*`;
 /** Outside a hyphenated name, "/" and "-" are tokens of their own. */
@@ -43,7 +45,7 @@ export function isAddressToken(tokens: readonly string[], index: number): boolea
     : ADDRESS_LIKE_PATTERN.test(token) && !DOTTED_DATE_PATTERN.test(token);
 }
 
-/** True for a dotted value in 0.0.0.0/8 or 240.0.0.0/4, where no host or network lives. */
+/** True for a dotted value in 0.0.0.0/8 or 240.0.0.0/4, which hold no host or network. */
 export function isMaskLike(token: string): boolean {
   return MASK_LIKE_PATTERN.test(token);
 }
@@ -63,7 +65,7 @@ export function containsAddressToken(tokens: readonly string[]): boolean {
 /** True when a length or a mask follows the address at `tokens[index]`. 0.0.0.0 is no evidence. */
 export function isPrefixStart(tokens: readonly string[], index: number): boolean {
   const nextToken = tokens[index + 1] ?? '';
-  const hasLength = nextToken === '/' || (isMaskLike(nextToken) && nextToken !== '0.0.0.0');
+  const hasLength = nextToken === '/' || (isMaskLike(nextToken) && nextToken !== ALL_ZEROS);
   return hasLength && isAddressToken(tokens, index);
 }
 
