@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSortPlugin = require('eslint-plugin-simple-import-sort');
 
 const APP_LAYERS = [
   'screens',
@@ -55,7 +56,9 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'build/', 'coverage/', 'test-results/'] },
   ...reactNativeConfig,
   {
+    plugins: { 'simple-import-sort': importSortPlugin },
     rules: {
+      'simple-import-sort/imports': 'error',
       // The project has no Flow code, and these rules crash under ESLint 9.
       'ft-flow/define-flow-type': 'off',
       'ft-flow/use-flow-type': 'off',

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 /** Fails a test on a console error, an uncaught error or a request that leaves the preview. */
 export const test = baseTest.extend({

@@ -38,3 +38,7 @@ export function normalizeText(text: string): string {
 export function normalizeField(text: string): string {
   return normalizeText(text).trim();
 }
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}

@@ -5,11 +5,6 @@ import { fonts, typography } from '@/config/theme';
 
 import { AppText, type AppTextProps } from './AppText';
 
-/** Returns bundled prose as a screen reader or the clipboard should get it. */
-export function removeBackticks(text: string): string {
-  return text.replace(/`/g, '');
-}
-
 /** Bundled prose, in which `backticks` mark monospaced commands. */
 export const Prose = memo(function ProseView({
   children,

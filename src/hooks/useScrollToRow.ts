@@ -37,6 +37,7 @@ export function useScrollToRow<Item>(rowIndex: number) {
     averageItemLength,
   }) => {
     listRef.current?.scrollToOffset({ offset: averageItemLength * rowIndex, animated: false });
+    clearTimeout(retryTimerRef.current);
     retryTimerRef.current = setTimeout(scrollToRow, RETRY_DELAY_MS);
   };
 

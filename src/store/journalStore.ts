@@ -23,7 +23,7 @@ interface JournalData {
   tagFilter: JournalTag | null;
   selectedId: string | null;
   lastSavedId: string | null;
-  /** A way out of a dirty editor that waits for the user's answer. */
+  /** An exit from a dirty editor that waits for the user's answer. */
   pendingExit: { entryId: string; proceed(): void } | null;
 }
 
@@ -52,7 +52,7 @@ function removeItem<Item extends { id: string }>(items: readonly Item[], id: str
 /** Timestamps are UTC ISO strings, so they order as text. */
 function compareNewestFirst(left: JournalEntry, right: JournalEntry): number {
   const field = left.occurredAt === right.occurredAt ? 'createdAt' : 'occurredAt';
-  return left[field] < right[field] ? 1 : -1;
+  return Number(left[field] < right[field]) - Number(left[field] > right[field]);
 }
 
 function trimTitle(draft: JournalDraft): JournalDraft {

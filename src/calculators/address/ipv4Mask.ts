@@ -7,11 +7,11 @@ import {
 import { createLengthLookup } from './addressFamily';
 import { formatIpv4, ipv4, IPV4_BIT_COUNT, IPV4_MAX_ADDRESS, parseIpv4 } from './ipv4';
 
-export const NON_CONTIGUOUS_MESSAGE = 'Not a contiguous mask';
+const NON_CONTIGUOUS_MESSAGE = 'Not a contiguous mask';
 
 export const IPV4_PREFIX_LENGTHS = Array.from({ length: IPV4_BIT_COUNT + 1 }, (_, index) => index);
 
-export function getWildcard(prefixLength: number): number {
+function getWildcard(prefixLength: number): number {
   return ipv4.getBlockSize(prefixLength) - 1;
 }
 

@@ -8,7 +8,7 @@ import {
 import { type AddressFamily, createLengthLookup } from './addressFamily';
 import { formatIpv4, parseIpv4 } from './ipv4';
 
-export const IPV6_BIT_COUNT = 128;
+const IPV6_BIT_COUNT = 128;
 
 const GROUP_COUNT = 8;
 const GROUP_DIGIT_COUNT = 4;

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../normalizeText';
 import { createFailure, createIncompleteFailure } from '../parseResult';
 import { joinPatterns } from './joinPatterns';
 import {
@@ -11,7 +12,6 @@ import {
 import { inferNotation, type MaskNotation, readClassfulNetwork, readOperand } from './operand';
 import {
   ALL_ZEROS,
-  collapseWhitespace,
   containsAddressToken,
   containsPrefix,
   countPrefixes,

@@ -1,6 +1,7 @@
 import { ipv4 } from '../address/ipv4';
 import { getClassfulLength } from '../address/ipv4Class';
 import { ipv6 } from '../address/ipv6';
+import { collapseWhitespace } from '../normalizeText';
 import { createFailure } from '../parseResult';
 import { readLoneBgpAddress, separateBgpStatus } from './bgpRow';
 import { joinPatterns } from './joinPatterns';
@@ -22,7 +23,6 @@ import {
 } from './tableDestination';
 import { DETAIL_START_PATTERN, EVPN_ROUTE_PATTERN, type TableKind } from './tableKind';
 import {
-  collapseWhitespace,
   containsAddressToken,
   containsPrefix,
   countPrefixes,

@@ -1,10 +1,10 @@
 import { createFailure } from '../parseResult';
 import {
   createReading,
-  SEVERAL_PREFIXES_MESSAGE,
   type LineReading,
   type LoneOperand,
   type ResolvedOperand,
+  SEVERAL_PREFIXES_MESSAGE,
 } from './lineReading';
 import { hasHostBits, readOperand } from './operand';
 import { ALL_ZEROS, containsPrefix, isAddressToken, isPrefixStart } from './tokens';

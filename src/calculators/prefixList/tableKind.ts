@@ -1,6 +1,6 @@
+import { collapseWhitespace } from '../normalizeText';
 import { joinPatterns } from './joinPatterns';
 import { LINUX_TABLE_PATTERN } from './linuxRow';
-import { collapseWhitespace } from './tokens';
 
 /** The kind decides what an address with no length means. */
 export type TableKind = 'bgp' | 'route';

@@ -26,10 +26,6 @@ const DOTTED_DATE_PATTERN = /^\d\d?\.\d\d?\.20\d\d$/;
 const MASK_LIKE_PATTERN = /^(?:0|24\d|25[0-5])\.\d+\./;
 const NEXT_HOP_WORD_PATTERN = /^(?:via|next-?hop|gw|gateway):?$/i;
 
-export function collapseWhitespace(line: string): string {
-  return line.replace(/\s+/g, ' ');
-}
-
 export function splitTokens(line: string): string[] {
   return line.replace(PUNCTUATION_PATTERN, ' ').match(TOKEN_PATTERN) ?? [];
 }

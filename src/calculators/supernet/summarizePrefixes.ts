@@ -24,7 +24,7 @@ export interface SupernetSummary<A extends Address = Address> {
 }
 
 /** Returns the lowest and highest address of `disjointPrefixes`, which are in address order. */
-export function getAddressBounds<A extends Address>(
+function getAddressBounds<A extends Address>(
   family: AddressFamily<A>,
   disjointPrefixes: readonly Prefix<A>[]
 ) {

@@ -21,17 +21,17 @@ interface CountTileProps {
 
 /** A count that has not loaded is never shown as 0. */
 function CountTile({ label, icon, count, status, onPress }: CountTileProps) {
-  const { shown, spoken } = {
-    ready: { shown: groupDigits(count), spoken: groupDigits(count) },
-    loading: { shown: '…', spoken: 'loading' },
-    failed: { shown: '–', spoken: 'could not be read' },
+  const { displayText, accessibilityText } = {
+    ready: { displayText: groupDigits(count), accessibilityText: groupDigits(count) },
+    loading: { displayText: '…', accessibilityText: 'loading' },
+    failed: { displayText: '–', accessibilityText: 'could not be read' },
   }[status];
   const hasFailed = status === 'failed';
   return (
-    <ListCard aria-label={`${label}, ${spoken}`} onPress={onPress} style={styles.tile}>
+    <ListCard aria-label={`${label}, ${accessibilityText}`} onPress={onPress} style={styles.tile}>
       <View style={styles.text}>
         <AppText variant="heading" color={status === 'ready' ? 'text' : 'textMuted'}>
-          {shown}
+          {displayText}
         </AppText>
         <AppText variant="caption" color="textMuted">
           {hasFailed ? `${label} unavailable` : label}

@@ -2,7 +2,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useJournalStore, useStores } from '@/store/StoreContext';
 
-/** Asks about the store's pending exit, for every way out of a dirty editor. */
+/** Asks about the store's pending exit, for every exit from a dirty editor. */
 export function DiscardDialog() {
   const { journalStore } = useStores();
   const pendingExit = useJournalStore(state => state.pendingExit);

@@ -19,7 +19,7 @@ import { useJournalEditor } from './useJournalEditor';
 
 const TAG_SEGMENTS = JOURNAL_TAGS.map(tag => ({ value: tag, label: tag }));
 /** The body field must fit between the header and the keyboard. */
-const BODY_HEIGHT_SHARE = 0.36;
+const BODY_HEIGHT_RATIO = 0.36;
 
 interface JournalEditorProps {
   entryId: string;
@@ -30,7 +30,7 @@ interface JournalEditorProps {
 
 export function JournalEditor({ entryId, onBack, onFinish }: JournalEditorProps) {
   const copy = useCopy();
-  const bodyHeight = useWindowDimensions().height * BODY_HEIGHT_SHARE;
+  const bodyHeight = useWindowDimensions().height * BODY_HEIGHT_RATIO;
   const hasDraftWriteFailed = useJournalStore(state => state.hasDraftWriteFailed);
   const { fields, isExisting, isBusy, titleCheck, bodyCheck, editFields, saveEntry, deleteEntry } =
     useJournalEditor(entryId, onFinish);

@@ -2,7 +2,6 @@ import { formatQuantity, groupDigits } from '@/calculators/numbers';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-
 import { Row } from '@/components/Row';
 import { SearchField } from '@/components/SearchField';
 import { StorageNotice } from '@/components/StorageNotice';

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '@/calculators/normalizeText';
 import type { JournalEntry, JournalTag } from '@/services/records';
 
 const EXCERPT_LENGTH = 200;
@@ -45,10 +46,6 @@ export function filterEntries(
   return entries.filter(
     entry => (tag === null || entry.tag === tag) && (query === '' || matchesQuery(entry))
   );
-}
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
 }
 
 /** Returns the part of the body around the first match, or its start when the body has none. */

@@ -26,5 +26,12 @@ export function useOpenEntry() {
     [navigation, journalStore, isSplitView]
   );
 
-  return { openEntry, openNewEntry: () => openEntry(journalStore.getState().startEntry()) };
+  function openNewEntry() {
+    // After the first tap on a phone this screen is not focused, so a double tap opens one editor.
+    if (navigation.isFocused()) {
+      openEntry(journalStore.getState().startEntry());
+    }
+  }
+
+  return { openEntry, openNewEntry };
 }

@@ -1,5 +1,5 @@
-import { removeBackticks } from '@/components/Prose';
 import type { PlaybookProgress } from '@/content/playbookProgress';
+import { removeBackticks } from '@/content/removeBackticks';
 import type { Step } from '@/content/schemas';
 
 import { OUTCOMES } from './outcomes';

@@ -1,10 +1,10 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { removeBackticks } from '@/components/Prose';
 import { showErrorToast } from '@/components/Toast';
 import { getById } from '@/content/getById';
 import { PLAYBOOKS } from '@/content/playbookCatalog';
 import { replayObservations } from '@/content/playbookProgress';
+import { removeBackticks } from '@/content/removeBackticks';
 import { usePlaybookRuns } from '@/hooks/usePlaybookRuns';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useStores } from '@/store/StoreContext';

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Prose, removeBackticks } from '@/components/Prose';
+import { Prose } from '@/components/Prose';
 import { Touchable } from '@/components/Touchable';
 import { cardSurface, colors, radii, spacing } from '@/config/theme';
+import { removeBackticks } from '@/content/removeBackticks';
 
 const MARKS = {
   correct: { label: 'Correct.', icon: 'check', color: 'success', surface: colors.successSurface },

@@ -6,12 +6,13 @@ import { BelowFold } from '@/components/BelowFold';
 import { CodeBlock } from '@/components/CodeBlock';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
-import { Prose, removeBackticks } from '@/components/Prose';
+import { Prose } from '@/components/Prose';
 import { RelatedLinks } from '@/components/RelatedLinks';
 import { Row } from '@/components/Row';
 import { ScrollBody } from '@/components/ScrollBody';
 import { SourceCitation } from '@/components/SourceCitation';
 import { spacing } from '@/config/theme';
+import { removeBackticks } from '@/content/removeBackticks';
 import type { Question } from '@/content/schemas';
 
 import { getOptionLetter, OptionCard } from './OptionCard';

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListCard } from '@/components/ListCard';
-import { Prose, removeBackticks } from '@/components/Prose';
+import { Prose } from '@/components/Prose';
 import { spacing } from '@/config/theme';
+import { removeBackticks } from '@/content/removeBackticks';
 import type { Question } from '@/content/schemas';
 
 import { describeQuestionMeta, QuestionMeta } from './QuestionMeta';

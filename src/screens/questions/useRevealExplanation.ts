@@ -13,7 +13,7 @@ type Span = Pick<LayoutRectangle, 'y' | 'height'>;
  * Returns the scroll offset that shows as much of `target` as fits without hiding `option`,
  * and in any case the start of `target`.
  */
-export function getRevealOffset(option: Span, target: Span, viewportHeight: number): number {
+function getRevealOffset(option: Span, target: Span, viewportHeight: number): number {
   const offsetForStart = target.y + Math.min(target.height, MIN_REVEALED_HEIGHT) - viewportHeight;
   const offsetForWhole = target.y + target.height + spacing.md - viewportHeight;
   return Math.max(offsetForStart, Math.min(offsetForWhole, option.y - spacing.sm));

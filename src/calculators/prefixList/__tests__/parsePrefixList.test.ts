@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { ipv4 } from '../../address/ipv4';
 import { formatMask } from '../../address/ipv4Mask';
 import { createPrefix, formatPrefix } from '../../address/prefix';

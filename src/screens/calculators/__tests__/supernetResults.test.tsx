@@ -118,6 +118,13 @@ describe('tighter summary', () => {
     expect(screen.getByLabelText('Route limit')).toHaveDisplayValue('4');
   });
 
+  it('returns to the exact aggregation when another list is pasted over', async () => {
+    const { user } = await openSupernet(LINES);
+    await user.press(getButton('Decrease route limit'));
+    await fillFields(user, { Prefixes: '172.16.0.0/24\n172.16.2.0/24\n172.16.4.0/24' });
+    expect(screen.getByLabelText('Route limit')).toHaveDisplayValue('3');
+  });
+
   it('lowers the limit when the list shrinks below it', async () => {
     const { user } = await openSupernet(LINES);
     await user.press(getButton('Decrease route limit'));

@@ -2,7 +2,8 @@ import type { Eui64 } from '@/calculators/ipv6/eui64';
 import { AppText, TextSpan } from '@/components/AppText';
 import { RowGroup } from '@/components/RowGroup';
 
-import { type Result, StackedResultRow } from '../parts/ResultRow';
+import { type Result } from '../parts/report';
+import { StackedResultRow } from '../parts/ResultRow';
 
 export function listEui64Results(eui64: Eui64): [interfaceId: Result, linkLocal: Result] {
   return [

@@ -4,10 +4,11 @@ import { deriveEui64, parseMac } from '@/calculators/ipv6/eui64';
 import { parseIpv6Input } from '@/calculators/ipv6/ipv6Input';
 import { TextField } from '@/components/TextField';
 
+import { parseField } from '../parseField';
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
 import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
-import { formatReport } from '../parts/ResultRow';
-import { parseField, useCalculatorInput } from '../useCalculatorInput';
+import { formatReport } from '../parts/report';
+import { useCalculatorInput } from '../useCalculatorInput';
 import { describeIpv6 } from './describeIpv6';
 import { Eui64Results, listEui64Results } from './Eui64Results';
 import { Ipv6Results } from './Ipv6Results';

@@ -4,7 +4,7 @@ import { formatSpecialRange } from '@/calculators/address/specialRanges';
 import { classifyIpv6 } from '@/calculators/ipv6/classifyIpv6';
 import type { Ipv6Input } from '@/calculators/ipv6/ipv6Input';
 
-import type { Result } from '../parts/ResultRow';
+import type { Result } from '../parts/report';
 
 export type Ipv6Description = ReturnType<typeof describeIpv6>;
 

@@ -10,12 +10,14 @@ import { IPV4_KEYBOARD_TYPE } from '@/components/inputProps';
 import { TextField } from '@/components/TextField';
 import { useIsMotionReduced } from '@/hooks/useReducedMotion';
 
+import { parseField } from '../parseField';
 import { BitDiagram } from '../parts/BitDiagram';
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
 import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
 import { PrimaryResult } from '../parts/PrimaryResult';
-import { formatReport, type Result, ResultList } from '../parts/ResultRow';
-import { parseField, useCalculatorInput } from '../useCalculatorInput';
+import { formatReport, type Result } from '../parts/report';
+import { ResultList } from '../parts/ResultRow';
+import { useCalculatorInput } from '../useCalculatorInput';
 import { MaskReferenceTable } from './MaskReferenceTable';
 
 const EXAMPLE_LENGTH = 20;

@@ -6,7 +6,7 @@ import type { AddressFamily } from '@/calculators/address/addressFamily';
 import type { Prefix } from '@/calculators/address/prefix';
 import { type ColorName, colors, fonts, radii } from '@/config/theme';
 
-import { useCardContentWidth } from './CalculatorLayout';
+import { useCardContentWidth } from './CardWidthProvider';
 
 const HEIGHT = 30;
 /** A host route inside a /8 is still visible. */

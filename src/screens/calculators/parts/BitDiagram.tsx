@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors, fonts, spacing } from '@/config/theme';
 
-import { useCardContentWidth } from './CalculatorLayout';
+import { useCardContentWidth } from './CardWidthProvider';
 
 const BYTE_SHIFTS = [24, 16, 8, 0];
 const MIN_WIDTH_FOR_FULL_SIZE = 300;

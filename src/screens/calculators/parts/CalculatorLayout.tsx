@@ -1,48 +1,18 @@
-import {
-  type ComponentProps,
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-} from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DetailHeader } from '@/components/DetailHeader';
 import { Screen } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { TextButton } from '@/components/TextButton';
-import { sizes, spacing } from '@/config/theme';
-import { CALCULATORS, type CalculatorId } from '@/content/calculatorCatalog';
+import { spacing } from '@/config/theme';
+import { type CalculatorId, CALCULATORS } from '@/content/calculatorCatalog';
 import { getById } from '@/content/getById';
 import { useCopy } from '@/hooks/useCopy';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-const COLUMN_GAP = spacing.xl;
-/** A card's padding and border, on both sides. */
-const CARD_INSET = 2 * (spacing.lg + 1);
-
-const CardContentWidthContext = createContext(0);
-
-/** Returns the width inside a result card. It is computed, so values fit on their first frame. */
-export function useCardContentWidth(): number {
-  return useContext(CardContentWidthContext);
-}
-
-export function CardWidthProvider({
-  isTwoColumn,
-  children,
-}: PropsWithChildren<{ isTwoColumn: boolean }>) {
-  const { left, right } = useSafeAreaInsets();
-  const availableWidth = useWindowLayout().width - left - right - 2 * spacing.lg;
-  const columnWidth = isTwoColumn
-    ? (Math.min(availableWidth, sizes.wideContentWidth) - COLUMN_GAP) / 2
-    : Math.min(availableWidth, sizes.readingWidth);
-  return (
-    <CardContentWidthContext value={columnWidth - CARD_INSET}>{children}</CardContentWidthContext>
-  );
-}
+import { CardWidthProvider, COLUMN_GAP } from './CardWidthProvider';
 
 interface CalculatorLayoutProps extends PropsWithChildren {
   calculatorId: CalculatorId;

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { type ColorName, MONO_CHARACTER_WIDTH, typography } from '@/config/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-import { useCardContentWidth } from './CalculatorLayout';
+import { useCardContentWidth } from './CardWidthProvider';
 
 /** The copy icon and its gap. */
 export const COPY_ICON_WIDTH = 30;

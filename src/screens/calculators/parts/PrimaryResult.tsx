@@ -11,7 +11,7 @@ interface PrimaryResultProps extends PropsWithChildren {
   value: string;
 }
 
-/** A calculator's one answer. `children` are its picture. */
+/** A calculator's one answer. `children` are its diagram. */
 export function PrimaryResult({ label, value, children }: PrimaryResultProps) {
   return (
     <Panel isPrimary>

@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTextTable } from '@/calculators/textTable';
 import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -9,15 +8,7 @@ import { spacing } from '@/config/theme';
 
 import { CopyTarget } from './CopyTarget';
 import { FittedValue } from './FittedValue';
-
-export interface Result {
-  label: string;
-  value: string;
-  /** The plain value, where `value` groups its digits. */
-  copyText?: string;
-  /** `words` is set in the text font and may wrap. `absent` explains why there is nothing to copy. */
-  kind?: 'words' | 'absent';
-}
+import type { Result } from './report';
 
 export const ResultRow = memo(function ResultRowView({
   label,
@@ -72,13 +63,6 @@ export function ResultList({ results }: { results: readonly Result[] }) {
         <ResultRow key={result.label} {...result} />
       ))}
     </RowGroup>
-  );
-}
-
-/** Formats `results` as a labeled block for a change ticket. */
-export function formatReport(results: readonly Result[]): string {
-  return formatTextTable(
-    results.map(({ label, value, copyText = value }) => [`${label}:`, copyText])
   );
 }
 

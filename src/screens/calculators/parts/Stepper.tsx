@@ -8,7 +8,7 @@ import { BASE_INPUT_PROPS } from '@/components/inputProps';
 import { colors, fonts, insetSurface, sizes, spacing } from '@/config/theme';
 import { useWindowLayout } from '@/hooks/useWindowLayout';
 
-import { parseField } from '../useCalculatorInput';
+import { parseField } from '../parseField';
 
 interface StepperProps {
   label: string;

@@ -108,7 +108,7 @@ export const ConfigSection = memo(function ConfigSectionView({
     routes: sourceRoutes.map(route => route.prefix),
     inputPrefixes: prefixList.entries.map(entry => entry.prefix),
   });
-  const isShortened = !isExpanded && lines.length > PREVIEW_LINE_COUNT;
+  const isTruncated = !isExpanded && lines.length > PREVIEW_LINE_COUNT;
   const discardsExcess =
     configKind !== 'prefixList' &&
     sourceRoutes.some(route => route.excessAddressCount > 0 && route.prefix.length > 0);
@@ -128,8 +128,8 @@ export const ConfigSection = memo(function ConfigSectionView({
           use elsewhere, use the exact summary.
         </Notice>
       )}
-      <CodeBlock code={(isShortened ? lines.slice(0, PREVIEW_LINE_COUNT) : lines).join('\n')} />
-      {isShortened && (
+      <CodeBlock code={(isTruncated ? lines.slice(0, PREVIEW_LINE_COUNT) : lines).join('\n')} />
+      {isTruncated && (
         <Button
           isCompact
           label={`Show all ${lines.length} lines`}

@@ -18,7 +18,7 @@ interface ReadingSectionProps {
   onCheckChange(prefix: Prefix, isChecked: boolean): void;
 }
 
-/** Picks the rows that most need a look, and returns them in line order. */
+/** Picks unchecked, overridden or annotated rows first, and returns them in line order. */
 function selectPreviewEntries({
   analysis,
   checkOverrides,

@@ -10,7 +10,7 @@ import { TextButton } from '@/components/TextButton';
 import { spacing } from '@/config/theme';
 import type { RootScreenProps, SupernetListKind } from '@/navigation/types';
 
-import { CardWidthProvider } from '../parts/CalculatorLayout';
+import { CardWidthProvider } from '../parts/CardWidthProvider';
 import { HatchedPrefixRow } from '../parts/HatchedPrefixRow';
 import { useCopyPrefixes } from '../useCopyPrefixes';
 import { EntryRow } from './EntryRow';

@@ -5,16 +5,17 @@ import { useWindowLayout } from '@/hooks/useWindowLayout';
 
 import { CalculatorEmptyState } from '../parts/CalculatorEmptyState';
 import { CalculatorColumns, CalculatorLayout } from '../parts/CalculatorLayout';
+import { ResultList } from '../parts/ResultRow';
 import { CommonBitsSection } from './CommonBitsSection';
 import { ConfigSection } from './ConfigSection';
 import { CountNotice } from './CountNotice';
+import { buildSupernetReport, listMaskResults } from './describeSupernet';
 import { ExcessSection } from './ExcessSection';
 import { InvalidLineNotices } from './InvalidLineNotices';
 import { OutlierNotice } from './OutlierNotice';
 import { PrefixListField } from './PrefixListField';
 import { ReadingSection } from './ReadingSection';
 import { SupernetCard } from './SupernetCard';
-import { buildSupernetReport, MaskResults } from './supernetResults';
 import { TighterSummarySection } from './TighterSummarySection';
 import { useSupernet } from './useSupernet';
 
@@ -98,7 +99,7 @@ export function SupernetScreen() {
               />
             )}
             <ExcessSection summary={summary} />
-            <MaskResults summary={summary} />
+            {summary.family.name === 'IPv4' && <ResultList results={listMaskResults(summary)} />}
           </>
         )}
         {!isWide && reading}

@@ -6,6 +6,7 @@ import { aggregateWithRouteLimit } from '@/calculators/supernet/aggregateWithRou
 
 import { useCalculatorInput } from '../useCalculatorInput';
 import { analyzePrefixList } from './analyzePrefixList';
+import { isListReplaced } from './isListReplaced';
 
 export function useSupernet() {
   const [input, updateInput] = useCalculatorInput('supernet');
@@ -29,7 +30,9 @@ export function useSupernet() {
   // Choices made for one list must not carry over to the next.
   const setInputText = (text: string) =>
     updateInput(
-      text === '' ? { inputText: text, checkOverrides: {}, routeLimit: null } : { inputText: text }
+      isListReplaced(input.inputText, text)
+        ? { inputText: text, checkOverrides: {}, routeLimit: null }
+        : { inputText: text }
     );
 
   const setChecked = useCallback(

@@ -9,7 +9,7 @@ import { getVisibleFailure, TextField } from '@/components/TextField';
 import { spacing } from '@/config/theme';
 import type { VlsmRow } from '@/store/calculatorStore';
 
-import { parseField } from '../useCalculatorInput';
+import { parseField } from '../parseField';
 
 const OVERFLOW_FAILURE = createFailure('Does not fit');
 

@@ -4,7 +4,8 @@ import { planVlsm, type SubnetRequest } from '@/calculators/vlsm/planVlsm';
 import { parseHostCount, parseParentPrefix } from '@/calculators/vlsm/vlsmInput';
 import type { CalculatorInputs, VlsmRow } from '@/store/calculatorStore';
 
-import { parseField, useCalculatorInput } from '../useCalculatorInput';
+import { parseField } from '../parseField';
+import { useCalculatorInput } from '../useCalculatorInput';
 
 /** Splits `rows` into requests and the rows that cannot be planned. A blank row is neither. */
 function readRows(rows: readonly VlsmRow[]) {

@@ -76,3 +76,9 @@ describe('split view', () => {
     expect(getRow(SECOND)).toBeSelected();
   });
 });
+
+it('gives the height of today’s card to the search results on a phone', async () => {
+  const { user } = await openCards(PHONE);
+  await user.paste(getSearchField(), LAST.title);
+  expect(screen.queryByText('Today’s concept')).not.toBeOnTheScreen();
+});

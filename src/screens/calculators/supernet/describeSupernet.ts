@@ -1,13 +1,11 @@
-import { memo } from 'react';
-
 import { formatMask, formatWildcard } from '@/calculators/address/ipv4Mask';
 import { formatPrefix } from '@/calculators/address/prefix';
 import type { SupernetSummary } from '@/calculators/supernet/summarizePrefixes';
 
-import { formatReport, type Result, ResultList } from '../parts/ResultRow';
+import { formatReport, type Result } from '../parts/report';
 import type { ListAnalysis } from './analyzePrefixList';
 
-function listMaskResults({ family, supernet }: SupernetSummary): Result[] {
+export function listMaskResults({ family, supernet }: SupernetSummary): Result[] {
   return family.name === 'IPv4'
     ? [
         { label: 'Mask', value: formatMask(supernet.length) },
@@ -15,15 +13,6 @@ function listMaskResults({ family, supernet }: SupernetSummary): Result[] {
       ]
     : [];
 }
-
-export const MaskResults = memo(function MaskResultsView({
-  summary,
-}: {
-  summary: SupernetSummary;
-}) {
-  const results = listMaskResults(summary);
-  return results.length > 0 ? <ResultList results={results} /> : null;
-});
 
 export function buildSupernetReport(
   { prefixList, checkedEntries }: ListAnalysis,
