@@ -20,8 +20,10 @@ interface ListBodyProps<Item> {
   isHeaderPinnable?: boolean;
   emptyState?: ReactElement;
   footer?: ReactElement | null;
-  /** The row to keep in view, or -1 for none. */
-  revealedIndex?: number;
+  /** The row to bring into view. */
+  revealedItem?: Item;
+  /** Changes when the filter does. Under a pinned header, the rows then start from the top. */
+  filterKey?: string;
 }
 
 /** Rows hold no state, so keying them by index lets a filter update them in place of remounting. */
@@ -39,12 +41,17 @@ export function ListBody<Item>({
   isHeaderPinnable,
   emptyState,
   footer,
-  revealedIndex = -1,
+  revealedItem,
+  filterKey,
 }: ListBodyProps<Item>) {
   const { isSplitView, isLargeText } = useWindowLayout();
-  const scrollToRowProps = useScrollToRow<Item>(revealedIndex);
   const paddingBottom = useBottomInset() + spacing.lg;
   const isHeaderPinned = isHeaderPinnable && isSplitView && !isLargeText;
+  const scrollToRowProps = useScrollToRow(
+    items,
+    revealedItem,
+    isHeaderPinned ? filterKey : undefined
+  );
   const headerView = header && <View style={styles.header}>{header}</View>;
   return (
     <>

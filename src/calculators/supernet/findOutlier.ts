@@ -1,5 +1,5 @@
 import type { Address } from '../address/addressFamily';
-import { getEndAddress, isSamePrefix, type Prefix } from '../address/prefix';
+import { containsAddress, getEndAddress, isSamePrefix, type Prefix } from '../address/prefix';
 import { removeNestedPrefixes } from '../address/prefixSet';
 import { findSupernet, MIN_PREFIX_COUNT, type SupernetSummary } from './summarizePrefixes';
 
@@ -7,6 +7,8 @@ const MIN_WIDENED_BIT_COUNT = 4;
 
 export interface Outlier<A extends Address = Address> {
   prefix: Prefix<A>;
+  /** `prefix` and its host routes, such as the local /32 that IOS lists with a connected route. */
+  removedPrefixes: Prefix<A>[];
   remainingSupernet: Prefix<A>;
   widenedBitCount: number;
 }
@@ -28,14 +30,25 @@ function measureWidening<A extends Address>(
   prefixes: readonly Prefix<A>[],
   candidate: Prefix<A>
 ): Outlier<A> | null {
-  const remainingPrefixes = prefixes.filter(prefix => !isSamePrefix(prefix, candidate));
+  const isOwnHostRoute = ({ network, length }: Prefix<A>) =>
+    length === family.bitCount &&
+    !isSamePrefix(candidate, supernet) &&
+    containsAddress(family, candidate, network);
+  const isRemoved = (prefix: Prefix<A>) =>
+    isSamePrefix(prefix, candidate) || isOwnHostRoute(prefix);
+  const remainingPrefixes = prefixes.filter(prefix => !isRemoved(prefix));
   if (remainingPrefixes.length < MIN_PREFIX_COUNT) {
     return null;
   }
   const remainingSupernet = findSupernet(family, removeNestedPrefixes(family, remainingPrefixes));
   const widenedBitCount = remainingSupernet.length - supernet.length;
   return widenedBitCount >= MIN_WIDENED_BIT_COUNT
-    ? { prefix: candidate, remainingSupernet, widenedBitCount }
+    ? {
+        prefix: candidate,
+        removedPrefixes: prefixes.filter(isRemoved),
+        remainingSupernet,
+        widenedBitCount,
+      }
     : null;
 }
 

@@ -24,7 +24,7 @@ function buildAllocationRow(allocation: Allocation): string[] {
 }
 
 /** Formats `plan` as space-aligned text. No line starts with a name. */
-export function formatVlsmTable(plan: VlsmPlan): string {
+export function formatVlsmTable(plan: VlsmPlan, namesWithoutCount: readonly string[] = []): string {
   return formatTextTable([
     HEADER_ROW,
     ...plan.allocations.map(buildAllocationRow),
@@ -35,6 +35,7 @@ export function formatVlsmTable(plan: VlsmPlan): string {
       '',
       String(hostCount),
     ]),
+    ...namesWithoutCount.map(name => ['No host count', flattenName(name)]),
     ...plan.freePrefixes.map(prefix => [formatPrefix(ipv4, prefix), '(free)']),
   ]);
 }

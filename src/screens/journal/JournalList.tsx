@@ -67,7 +67,8 @@ export function JournalList() {
       header={<JournalListHeader listedEntries={entries} />}
       items={entries}
       initialRowCount={isSplitView ? 8 : 5}
-      revealedIndex={isFiltered ? -1 : entries.findIndex(({ id }) => id === lastSavedId)}
+      revealedItem={isFiltered ? undefined : entries.find(({ id }) => id === lastSavedId)}
+      filterKey={`${tagFilter} ${searchText}`}
       renderItem={({ item, index }) => {
         const previousEntry = entries[index - 1];
         const startsDay = !previousEntry || !isSameDay(previousEntry.occurredAt, item.occurredAt);

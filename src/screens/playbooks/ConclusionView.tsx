@@ -22,7 +22,8 @@ export function ConclusionView({
   step: ConclusionStep;
   sourceCitation: string;
 }) {
-  const { outcomeLabel, fixLabel, icon, color, surface, border } = OUTCOMES[step.outcome];
+  const { outcomeLabel, fixLabel, verificationLabel, icon, color, surface, border } =
+    OUTCOMES[step.outcome];
   return (
     <>
       <Panel
@@ -45,7 +46,7 @@ export function ConclusionView({
         <DisruptionWarning warning={step.disruptionWarning} />
         {step.fixCommand !== null && <CodeBlock code={step.fixCommand} copyLabel="Copy fix" />}
       </Section>
-      <Section title={step.outcome === 'unresolved' ? 'Collect and check' : 'Verify'}>
+      <Section title={verificationLabel}>
         <Prose>{step.verification}</Prose>
         {step.command !== null && <CodeBlock code={step.command} copyLabel="Copy command" />}
       </Section>

@@ -4,9 +4,13 @@ import type { Step } from '@/content/schemas';
 
 import { OUTCOMES } from './outcomes';
 
-function formatNumberedStep(index: number, { title, command }: Step, observation: string): string {
+function appendCommand(text: string, command: string | null): string {
   const commandLines = command?.split('\n').map(line => `   ${line}`) ?? [];
-  return [`${index + 1}. ${title}: ${observation}`, ...commandLines].join('\n');
+  return [removeBackticks(text), ...commandLines].join('\n');
+}
+
+function formatNumberedStep(index: number, { title, command }: Step, observation: string): string {
+  return appendCommand(`${index + 1}. ${title}: ${observation}`, command);
 }
 
 /** Formats the path with its commands, and where it ended, as the body of a journal entry. */
@@ -17,10 +21,11 @@ export function formatRunLog({ path, currentStep }: PlaybookProgress): string {
   if (!currentStep.isConclusion) {
     return [...checks, formatNumberedStep(path.length, currentStep, 'not checked yet')].join('\n');
   }
-  const { outcomeLabel, fixLabel } = OUTCOMES[currentStep.outcome];
+  const { outcomeLabel, fixLabel, verificationLabel } = OUTCOMES[currentStep.outcome];
   return [
     checks.join('\n'),
     `${outcomeLabel}: ${currentStep.title}\n${removeBackticks(currentStep.conclusion)}`,
-    `${fixLabel}: ${removeBackticks(currentStep.fix)}`,
+    appendCommand(`${fixLabel}: ${currentStep.fix}`, currentStep.fixCommand),
+    appendCommand(`${verificationLabel}: ${currentStep.verification}`, currentStep.command),
   ].join('\n\n');
 }

@@ -3,6 +3,7 @@ export const OUTCOMES = {
   cause: {
     outcomeLabel: 'Likely cause',
     fixLabel: 'Fix',
+    verificationLabel: 'Verify',
     icon: 'crosshair',
     color: 'success',
     surface: 'successSurface',
@@ -11,6 +12,7 @@ export const OUTCOMES = {
   unresolved: {
     outcomeLabel: 'Not resolved',
     fixLabel: 'What to do',
+    verificationLabel: 'Collect and check',
     icon: 'alert',
     color: 'warning',
     surface: 'warningSurface',
@@ -19,6 +21,7 @@ export const OUTCOMES = {
   noFault: {
     outcomeLabel: 'No fault here',
     fixLabel: 'What to do',
+    verificationLabel: 'Verify',
     icon: 'circleCheck',
     color: 'blue',
     surface: 'surfaceRaised',

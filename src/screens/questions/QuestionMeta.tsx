@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { type ColorName, colors } from '@/config/theme';
 import { getById } from '@/content/getById';
@@ -23,13 +22,7 @@ export function describeQuestionMeta({ track, topic, difficulty }: Question): st
 }
 
 /** The track badge, the topic and the difficulty meter. */
-export const QuestionMeta = memo(function QuestionMetaView({
-  question,
-  isSaved,
-}: {
-  question: Question;
-  isSaved?: boolean;
-}) {
+export const QuestionMeta = memo(function QuestionMetaView({ question }: { question: Question }) {
   const difficulty = getById(DIFFICULTIES, question.difficulty);
   const level = DIFFICULTIES.indexOf(difficulty);
   return (
@@ -38,7 +31,6 @@ export const QuestionMeta = memo(function QuestionMetaView({
       <AppText variant="caption" color="textMuted" style={styles.topic}>
         {question.topic}
       </AppText>
-      {isSaved && <Icon name="bookmark" size={14} color="accent" isFilled />}
       <View style={styles.meter}>
         {DIFFICULTIES.map(({ id }, index) => (
           <View

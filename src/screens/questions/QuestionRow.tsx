@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { Prose } from '@/components/Prose';
 import { spacing } from '@/config/theme';
@@ -31,7 +32,12 @@ export const QuestionRow = memo(function QuestionRowView({
       isSelected={isSelected}
       onPress={() => onPress(question.id)}
       style={styles.row}>
-      <QuestionMeta question={question} isSaved={isSaved} />
+      {isSaved && (
+        <View style={styles.ribbon}>
+          <Icon name="bookmark" size={16} color="accent" isFilled />
+        </View>
+      )}
+      <QuestionMeta question={question} />
       <Prose variant="bodyMedium" numberOfLines={PREVIEW_LINE_COUNT}>
         {question.stem}
       </Prose>
@@ -41,4 +47,5 @@ export const QuestionRow = memo(function QuestionRowView({
 
 const styles = StyleSheet.create({
   row: { marginBottom: spacing.md, paddingHorizontal: 14 },
+  ribbon: { position: 'absolute', right: spacing.md, top: -3 },
 });

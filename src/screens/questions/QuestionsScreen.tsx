@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -15,7 +16,7 @@ import { useRememberQuestion } from './useRememberQuestion';
 
 export function QuestionsScreen() {
   const listState = useQuestionList();
-  const { questions, filters, savedIds, resetFilters } = listState;
+  const { questions, filters, searchText, savedIds, resetFilters } = listState;
   const { isSplitView } = useWindowLayout();
   const selectedId = useQuestionStore(state => state.selectedId);
   const preferredId = usePrefsStore(state => selectedId ?? state.prefs.lastQuestionId);
@@ -27,14 +28,15 @@ export function QuestionsScreen() {
     : -1;
   const paneQuestion = questions[paneIndex];
 
-  const openDetail = useOpenDetail('question', useStores().questionStore);
+  const openQuestion = useOpenDetail('question', useStores().questionStore);
   const rememberQuestion = useRememberQuestion();
-  const openQuestion = useCallback(
-    (id: string) => {
-      openDetail(id);
-      rememberQuestion(id);
-    },
-    [openDetail, rememberQuestion]
+  // Also on refocus: after Back from a linked question, study resumes at the pane's question.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSplitView && selectedId !== null) {
+        rememberQuestion(selectedId);
+      }
+    }, [isSplitView, selectedId, rememberQuestion])
   );
 
   const isNothingSaved = filters.isSavedOnly && savedIds.length === 0;
@@ -44,7 +46,8 @@ export function QuestionsScreen() {
       header={<QuestionListHeader {...listState} />}
       items={questions}
       initialRowCount={isSplitView ? 7 : 4}
-      revealedIndex={paneQuestion ? paneIndex : -1}
+      revealedItem={paneQuestion}
+      filterKey={JSON.stringify([filters, searchText])}
       renderItem={({ item, index }) => (
         <QuestionRow
           question={item}

@@ -47,6 +47,7 @@ export function RecipesScreen() {
       isHeaderPinnable
       header={header}
       items={recipes}
+      filterKey={searchText}
       initialRowCount={isSplitView ? 13 : 8}
       renderItem={({ item, index }) => (
         <RecipeRow

@@ -42,13 +42,22 @@ it('reports an outlier that is listed twice', () => {
   expect(describeOutlier(literals)?.[0]).toBe('172.16.0.0/24');
 });
 
+it('reports a connected route together with its local host route', () => {
+  const literals = [...SITE_LITERALS, '10.9.0.0/30', '10.9.0.2/32'];
+  expect(describeOutlier(literals)).toEqual(['10.9.0.0/30', '10.0.16.0/23', 11]);
+});
+
 it('reports none when fewer than two prefixes would remain', () => {
   expect(describeOutlier(['10.0.0.0/24', '192.168.0.0/24'])).toBeNull();
 });
 
 it.each(FAMILIES)('finds the largest widening that removing any $name prefix shows', family => {
+  // A host route is removed together with the prefix that holds it, so lists with one are left out.
+  const listArbitrary = createPrefixListArbitrary(family).filter(prefixes =>
+    prefixes.every(prefix => prefix.length < family.bitCount)
+  );
   fc.assert(
-    fc.property(createPrefixListArbitrary(family), prefixes => {
+    fc.property(listArbitrary, prefixes => {
       const summary = summarizePrefixes(family, prefixes);
       const bitCounts = prefixes
         .map(candidate => prefixes.filter(prefix => !isSamePrefix(prefix, candidate)))

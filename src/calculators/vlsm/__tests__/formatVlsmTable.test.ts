@@ -27,3 +27,8 @@ it('starts no spreadsheet cell with a name', () => {
   const table = formatLines(['=1+1\n=2+2\t=3+3\r=4+4', 10]).join('\n');
   expect(table).not.toMatch(/^=|[\t\r]/m);
 });
+
+it('lists a row that has no host count', () => {
+  const plan = planVlsm(parsePrefixLiteral(ipv4, '10.1.0.0/24'), []);
+  expect(formatVlsmTable(plan, ['Voice'])).toMatch(/\nNo host count +Voice\n/);
+});

@@ -185,3 +185,23 @@ describe('configuration', () => {
     expect(screen.getByText(lastLinePattern)).toBeOnTheScreen();
   });
 });
+
+it('says in the copied configuration that invalid lines are not covered', async () => {
+  const app = await openSupernet([...LINES, 'Hull\t10.0.2.0\t24']);
+  expect(await copyText(app, 'Copy configuration')).toMatch(/^! Does not cover 1 invalid line/);
+});
+
+it('leaves the multicast route of an IPv6 table out', async () => {
+  await openSupernet([
+    'O   2001:DB8:10::/48 [110/2]',
+    'O   2001:DB8:11::/48 [110/2]',
+    'L   FF00::/8 [0/0]',
+  ]);
+  expect(queryResult('Smallest covering supernet')).toBe('2001:db8:10::/47');
+});
+
+it('leaves an outlier out together with its local host route', async () => {
+  const { user } = await openSupernet([...LINES, '10.99.0.0/30', '10.99.0.2/32']);
+  await user.press(getButton('Leave it out'));
+  expect(queryResult('Smallest covering supernet')).toBe('10.0.0.0/21');
+});

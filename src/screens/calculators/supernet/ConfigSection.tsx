@@ -1,5 +1,6 @@
 import { memo, useState } from 'react';
 
+import { formatQuantity } from '@/calculators/numbers';
 import type { PrefixList } from '@/calculators/prefixList/parsePrefixList';
 import type { SummaryRoute } from '@/calculators/supernet/aggregateWithRouteLimit';
 import type { SupernetSummary } from '@/calculators/supernet/summarizePrefixes';
@@ -96,18 +97,25 @@ export const ConfigSection = memo(function ConfigSectionView({
   onChange,
 }: ConfigSectionProps) {
   const copy = useCopy();
-
   const [isExpanded, setIsExpanded] = useState(false);
   const sourceRoutes =
     configSource === 'supernet'
       ? [{ prefix: summary.supernet, excessAddressCount: summary.excessAddressCount }]
       : routes;
-  const lines = buildSummaryConfig({
+  const commandLines = buildSummaryConfig({
     family: summary.family,
     kind: configKind,
     routes: sourceRoutes.map(route => route.prefix),
     inputPrefixes: prefixList.entries.map(entry => entry.prefix),
   });
+  const invalidLineCount = prefixList.invalidLines.length;
+  const lines =
+    invalidLineCount > 0
+      ? [
+          `! Does not cover ${formatQuantity(invalidLineCount, 'invalid line')} of the list`,
+          ...commandLines,
+        ]
+      : commandLines;
   const isTruncated = !isExpanded && lines.length > PREVIEW_LINE_COUNT;
   const discardsExcess =
     configKind !== 'prefixList' &&

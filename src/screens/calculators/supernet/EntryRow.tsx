@@ -12,7 +12,7 @@ import { Touchable } from '@/components/Touchable';
 import { spacing } from '@/config/theme';
 
 import { FittedValue } from '../parts/FittedValue';
-import { isTableDefaultRoute, type ListAnalysis } from './analyzePrefixList';
+import { getCatchAllLabel, type ListAnalysis } from './analyzePrefixList';
 
 const CHECKBOX_WIDTH = 22 + spacing.md;
 
@@ -76,7 +76,7 @@ export function EntryRow({ analysis, entry, onCheckChange }: EntryRowProps) {
   const { prefixList, checkedEntries, overlapNotes } = analysis;
   const isChecked = checkedEntries.has(entry);
   const notes = [
-    isTableDefaultRoute(prefixList, entry.prefix) && 'Default route',
+    getCatchAllLabel(prefixList, entry.prefix),
     describeOrigin(prefixList.family, entry),
     isChecked ? overlapNotes.get(entry) : 'Left out',
   ];

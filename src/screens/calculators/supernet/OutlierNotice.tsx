@@ -10,9 +10,11 @@ interface OutlierNoticeProps {
 }
 
 export function OutlierNotice({ family, outlier, onLeaveOut }: OutlierNoticeProps) {
-  const { prefix, remainingSupernet, widenedBitCount } = outlier;
+  const { prefix, removedPrefixes, remainingSupernet, widenedBitCount } = outlier;
   return (
-    <Notice tone="warning" action={{ label: 'Leave it out', onPress: () => onLeaveOut(prefix) }}>
+    <Notice
+      tone="warning"
+      action={{ label: 'Leave it out', onPress: () => removedPrefixes.forEach(onLeaveOut) }}>
       {`\`${formatPrefix(family, prefix)}\` widens the supernet by ${widenedBitCount} bits. Without it you get \`${formatPrefix(family, remainingSupernet)}\`.`}
     </Notice>
   );

@@ -109,6 +109,7 @@ export function SupernetScreen() {
               summary={summary}
               routes={routes}
               routeLimit={routeLimit}
+              hasInvalidLines={invalidLines.length > 0}
               onRouteLimitChange={setRouteLimit}
             />
             {!isWide && commonBits}

@@ -23,6 +23,8 @@ interface TighterSummarySectionProps {
   summary: SupernetSummary;
   routes: readonly SummaryRoute[];
   routeLimit: number;
+  hasInvalidLines: boolean;
+
   /** Null selects the exact aggregation, whatever the list becomes. */
   onRouteLimitChange(routeLimit: number | null): void;
 }
@@ -31,6 +33,7 @@ export const TighterSummarySection = memo(function TighterSummarySectionView({
   summary,
   routes,
   routeLimit,
+  hasInvalidLines,
   onRouteLimitChange,
 }: TighterSummarySectionProps) {
   const copyPrefixes = useCopyPrefixes();
@@ -43,7 +46,7 @@ export const TighterSummarySection = memo(function TighterSummarySectionView({
   );
   return (
     <Section
-      title="Tighter summary"
+      title={hasInvalidLines ? 'Tighter summary of the valid lines only' : 'Tighter summary'}
       action={{
         label: 'Copy all',
         accessibilityLabel: 'Copy all routes',

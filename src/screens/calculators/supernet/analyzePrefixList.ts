@@ -1,4 +1,10 @@
-import { getPrefixKey, type Prefix } from '@/calculators/address/prefix';
+import { ipv6 } from '@/calculators/address/ipv6';
+import {
+  getPrefixKey,
+  isSamePrefix,
+  parsePrefixLiteral,
+  type Prefix,
+} from '@/calculators/address/prefix';
 import type { PrefixEntry, PrefixList } from '@/calculators/prefixList/parsePrefixList';
 import { describeOverlaps } from '@/calculators/supernet/describeEntries';
 import { findOutlier, type Outlier } from '@/calculators/supernet/findOutlier';
@@ -18,9 +24,14 @@ export interface ListAnalysis {
   outlier: Outlier | null;
 }
 
-/** A table's default route would widen every supernet to /0, so it starts unchecked. */
-export function isTableDefaultRoute(prefixList: PrefixList, prefix: Prefix): boolean {
-  return prefixList.isRouteTable && prefix.length === 0;
+const IPV6_MULTICAST_PREFIX = parsePrefixLiteral(ipv6, 'ff00::/8');
+
+/** Names a route that tables hold as a rule and that would widen the supernet to /0, or returns null. */
+export function getCatchAllLabel({ isRouteTable }: PrefixList, prefix: Prefix): string | null {
+  if (isRouteTable && prefix.length === 0) {
+    return 'Default route';
+  }
+  return isRouteTable && isSamePrefix(prefix, IPV6_MULTICAST_PREFIX) ? 'Multicast route' : null;
 }
 
 export function analyzePrefixList(
@@ -29,7 +40,8 @@ export function analyzePrefixList(
 ): ListAnalysis {
   const { family } = prefixList;
   const entries = prefixList.entries.filter(
-    ({ prefix }) => checkOverrides[getPrefixKey(prefix)] ?? !isTableDefaultRoute(prefixList, prefix)
+    ({ prefix }) =>
+      checkOverrides[getPrefixKey(prefix)] ?? getCatchAllLabel(prefixList, prefix) === null
   );
   const checkedEntries = new Set(entries);
   if (entries.length < MIN_PREFIX_COUNT || entries.length > MAX_PREFIX_COUNT) {

@@ -71,7 +71,10 @@ export const VlsmPlanView = memo(function VlsmPlanViewView({
     <>
       <Section
         title="Plan"
-        action={{ label: 'Copy table', onPress: () => copy(formatVlsmTable(plan)) }}>
+        action={{
+          label: 'Copy table',
+          onPress: () => copy(formatVlsmTable(plan, namesWithoutCount)),
+        }}>
         {unplacedRequests.length > 0 && <Notice tone="danger">{describeShortfall(plan)}</Notice>}
         {namesWithoutCount.length > 0 && (
           <Notice tone="warning">

@@ -75,7 +75,9 @@ export function VlsmScreen() {
     <CalculatorLayout
       calculatorId="vlsm"
       buildReport={
-        plan && (() => `Parent: ${formatPrefix(ipv4, plan.parent)}\n\n${formatVlsmTable(plan)}`)
+        plan &&
+        (() =>
+          `Parent: ${formatPrefix(ipv4, plan.parent)}\n\n${formatVlsmTable(plan, namesWithoutCount)}`)
       }>
       <CalculatorColumns input={fields}>
         {plan ? (
