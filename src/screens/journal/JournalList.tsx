@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -45,13 +45,11 @@ function JournalEmptyState() {
   );
 }
 
-export function JournalList() {
+const EntryList = memo(function EntryListView({ searchText }: { searchText: string }) {
   const { isSplitView } = useWindowLayout();
   const { openEntry } = useOpenEntry();
   const today = useToday();
   const allEntries = useJournalStore(state => state.entries);
-  // A keystroke is drawn first and the journal is searched after it.
-  const searchText = useDeferredValue(useJournalStore(state => state.searchText));
   const tagFilter = useJournalStore(state => state.tagFilter);
   const selectedId = useJournalStore(state => state.selectedId);
   const lastSavedId = useJournalStore(state => state.lastSavedId);
@@ -90,6 +88,12 @@ export function JournalList() {
       }
     />
   );
+});
+
+export function JournalList() {
+  // A keystroke is drawn first and the journal is searched after it.
+  const searchText = useDeferredValue(useJournalStore(state => state.searchText));
+  return <EntryList searchText={searchText} />;
 }
 
 const styles = StyleSheet.create({
