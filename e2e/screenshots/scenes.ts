@@ -67,6 +67,12 @@ export const SCENES = {
   },
 
   questions: page => openTab(page, 'Questions'),
+  'questions-saved': async page => {
+    await openQuestion(page, 'ASBR3');
+    await pressCheckbox(page, 'Save question');
+    await openTab(page, 'Questions');
+    await pressCheckbox(page, 'Saved');
+  },
   'questions-no-match': page => search(page, 'Questions', 'token ring'),
   'questions-topic-sheet': async page => {
     await openTab(page, 'Questions');
@@ -100,6 +106,11 @@ export const SCENES = {
     await openPlaybook(page, 'OSPF');
     await pressButton(page, 'Stays in EXSTART or EXCHANGE');
     await pressButton(page, /^Replies/);
+  },
+  'playbook-restart-dialog': async page => {
+    await openPlaybook(page, 'OSPF');
+    await pressButton(page, 'Stays in EXSTART or EXCHANGE');
+    await pressButton(page, 'Restart');
   },
   'playbook-disruptive': async page => {
     await openPlaybook(page, 'STP');
